@@ -1,0 +1,5 @@
+/**
+ * @file The device's clock.
+ */
+
+export const systemClock = {now: () => new Date()};
