@@ -81,6 +81,17 @@ export const parseBirthDateInput = (input, today) => {
     return date;
 };
 
+/** Returns the Ethiopian year in `text`. Throws InputError outside MIN_DATE to `maxDate`. */
+export const parseEthiopianYear = (text, maxDate) => {
+    const year = parseNumberField(text, 'year');
+    const range = {min: toEthiopian(MIN_DATE).year, max: toEthiopian(maxDate).year};
+
+    if (year < range.min || year > range.max) {
+        throw new InputError('yearOutOfRange', range);
+    }
+    return year;
+};
+
 /**
  * Returns `input` in the other calendar. A valid date is converted. Otherwise the typed day and
  * year are kept and the month is cleared, because month numbers differ between the calendars.

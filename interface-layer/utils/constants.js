@@ -28,12 +28,31 @@ export const COLORS = {
     cream: '#FFE9C7',
 };
 
-/** The face and bottom-edge colours of a raised disc, by element. */
+/** The face and bottom-edge colours of a raised disc. */
+export const DISC_COLORS = {
+    gold: {face: COLORS.gold, edge: COLORS.goldDark},
+    rose: {face: COLORS.rose, edge: COLORS.roseDark},
+    sky: {face: COLORS.sky, edge: COLORS.skyDark},
+    mint: {face: COLORS.mint, edge: COLORS.mintDark},
+    ember: {face: COLORS.ember, edge: COLORS.emberDark},
+    soft: {face: COLORS.soft, edge: COLORS.outline},
+};
+
 export const ELEMENT_COLORS = {
-    fire: {face: COLORS.ember, edge: COLORS.emberDark},
-    earth: {face: COLORS.mint, edge: COLORS.mintDark},
-    air: {face: COLORS.soft, edge: COLORS.outline},
-    water: {face: COLORS.sky, edge: COLORS.skyDark},
+    fire: DISC_COLORS.ember,
+    earth: DISC_COLORS.mint,
+    air: DISC_COLORS.soft,
+    water: DISC_COLORS.sky,
+};
+
+export const PLANET_COLORS = {
+    sun: COLORS.gold,
+    moon: COLORS.cream,
+    mercury: COLORS.sky,
+    venus: COLORS.rose,
+    mars: COLORS.ember,
+    jupiter: COLORS.mint,
+    saturn: COLORS.soft,
 };
 
 export const SWATCH_COLORS = {

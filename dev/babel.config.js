@@ -1,0 +1,5 @@
+/**
+ * @file The root's Babel configuration.
+ */
+
+module.exports = require('../babel.config');

@@ -1,0 +1,84 @@
+/**
+ * @file The one frame for dialogs: a centred card or a full screen, closed by Android's back
+ * button.
+ */
+
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useReducedMotion} from '../providers/ThemeProvider';
+import styles from '../styles/DialogFrameStyles';
+import {COLORS} from '../utils/constants';
+import KeyboardSafeScroll from './KeyboardSafeScroll';
+import PageFrame from './PageFrame';
+import RoundButton from './RoundButton';
+import Row from './Row';
+import ScriptText from './ScriptText';
+
+const DialogFrame = ({
+    title,
+    isFullScreen = false,
+    isScrollable = true,
+    actions,
+    onClose,
+    children,
+}) => {
+    const {t} = useTranslation();
+    const insets = useSafeAreaInsets();
+    const isMotionReduced = useReducedMotion();
+    const closeButton = (
+        <RoundButton label={t('common.close')} icon="close" color={COLORS.soft} onPress={onClose} />
+    );
+
+    const renderFullScreen = () => (
+        <PageFrame title={title} rightButton={closeButton}>
+            <KeyboardSafeScroll bottomInset={insets.bottom}>{children}</KeyboardSafeScroll>
+        </PageFrame>
+    );
+
+    const renderCard = () => (
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+            <View style={[styles.safeArea, {marginTop: insets.top, marginBottom: insets.bottom}]}>
+                <View
+                    style={styles.dismissArea}
+                    onStartShouldSetResponder={() => true}
+                    onResponderRelease={onClose}
+                />
+                <View style={styles.card} onAccessibilityEscape={onClose}>
+                    <Row justify="space-between" style={styles.header}>
+                        <ScriptText variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+                            {title}
+                        </ScriptText>
+                        {closeButton}
+                    </Row>
+                    {isScrollable ? (
+                        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                            <View style={styles.content}>{children}</View>
+                        </ScrollView>
+                    ) : (
+                        children
+                    )}
+                    {actions && (
+                        <Row wrap style={styles.actions}>
+                            {actions}
+                        </Row>
+                    )}
+                </View>
+            </View>
+        </KeyboardAvoidingView>
+    );
+
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType={isMotionReduced ? 'none' : 'fade'}
+            aria-label={title}
+            onRequestClose={onClose}>
+            {isFullScreen ? renderFullScreen() : renderCard()}
+        </Modal>
+    );
+};
+
+export default DialogFrame;

@@ -1,0 +1,66 @@
+/**
+ * @file Shows the current notice as a snackbar at the bottom of its parent.
+ */
+
+import {useTranslation} from 'react-i18next';
+import {Snackbar} from 'react-native-paper';
+import useAnnouncement from '../hooks/useAnnouncement';
+import useErrorFormat from '../hooks/useErrorFormat';
+import {useCurrentNotice, useNotices} from '../providers/NoticeProvider';
+import {useReducedMotion} from '../providers/ThemeProvider';
+import styles from '../styles/NoticeBarStyles';
+import {COLORS, SIZES} from '../utils/constants';
+import Row from './Row';
+import ScriptText from './ScriptText';
+import TextButton from './TextButton';
+
+const CONFIRMATION_DURATION_MS = 7000;
+const ERROR_DURATION_MS = 12000;
+const MOTIONLESS_THEME = {animation: {scale: 0}};
+
+const NoticeBar = ({bottomInset = 0}) => {
+    const {t} = useTranslation();
+    const formatError = useErrorFormat();
+    const notice = useCurrentNotice();
+    const {dismissNotice} = useNotices();
+    const isMotionReduced = useReducedMotion();
+    const message = notice && (notice.error ? formatError(notice.error) : t(notice.messageKey));
+
+    useAnnouncement(message);
+
+    if (!notice) {
+        return null;
+    }
+
+    const handleAction = () => {
+        dismissNotice();
+        notice.onAction?.();
+    };
+
+    return (
+        <Snackbar
+            key={notice.id}
+            visible
+            duration={notice.error ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS}
+            elevation={0}
+            theme={isMotionReduced ? MOTIONLESS_THEME : undefined}
+            wrapperStyle={[styles.wrapper, {paddingBottom: bottomInset}]}
+            style={styles.bar}
+            contentStyle={styles.content}
+            onDismiss={dismissNotice}>
+            <Row gap={SIZES.gap} justify="space-between">
+                <ScriptText variant="caption" color={COLORS.ink}>
+                    {message}
+                </ScriptText>
+                <TextButton
+                    label={t(notice.actionKey ?? 'common.ok')}
+                    color={COLORS.line}
+                    align="center"
+                    onPress={handleAction}
+                />
+            </Row>
+        </Snackbar>
+    );
+};
+
+export default NoticeBar;

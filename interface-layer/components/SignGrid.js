@@ -1,0 +1,58 @@
+/**
+ * @file The twelve signs as round buttons, under their Western or traditional names.
+ */
+
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {getSignInfo, SIGN_IDS} from '../../almanac-layer/zodiac/signs';
+import useDateFormat from '../hooks/useDateFormat';
+import styles from '../styles/SignGridStyles';
+import {COLORS} from '../utils/constants';
+import PressableArea from './PressableArea';
+import ScriptText from './ScriptText';
+import SignDisc from './SignDisc';
+
+/** Any year serves, because a sign's first and last day do not depend on it. */
+const REFERENCE_YEAR = 2001;
+const MIN_CELL_WIDTH = 84;
+
+const SignGrid = ({value, isTraditional = false, onChange}) => {
+    const {t} = useTranslation();
+    const {formatDayMonth} = useDateFormat();
+    const {fontScale} = useWindowDimensions();
+
+    const formatSignDates = sign => {
+        const {startMD, endMD} = getSignInfo(sign);
+
+        return [startMD, endMD]
+            .map(monthDay => formatDayMonth(`${REFERENCE_YEAR}-${monthDay}`, 'gregorian'))
+            .join(' –\n');
+    };
+
+    return (
+        <View role="radiogroup" aria-label={t('common.chooseSign')} style={styles.grid}>
+            {SIGN_IDS.map(sign => (
+                <PressableArea
+                    key={sign}
+                    role="radio"
+                    aria-checked={sign === value}
+                    onPress={() => onChange(sign)}
+                    style={[
+                        styles.cell,
+                        {minWidth: MIN_CELL_WIDTH * fontScale},
+                        sign === value && styles.cellSelected,
+                    ]}>
+                    <SignDisc sign={sign} size={48} />
+                    <ScriptText variant="button" align="center">
+                        {t(`${isTraditional ? 'traditionalStars' : 'signs'}.${sign}`)}
+                    </ScriptText>
+                    <ScriptText variant="footnote" color={COLORS.soft} align="center">
+                        {isTraditional ? t(`signs.${sign}`) : formatSignDates(sign)}
+                    </ScriptText>
+                </PressableArea>
+            ))}
+        </View>
+    );
+};
+
+export default SignGrid;

@@ -1,0 +1,26 @@
+/**
+ * @file A label and a switch that together form one full-width touch target.
+ */
+
+import {Switch} from 'react-native-paper';
+import styles from '../../styles/SwitchRowStyles';
+import {COLORS} from '../../utils/constants';
+import Row from '../Row';
+import ScriptText from '../ScriptText';
+
+const SwitchRow = ({label, value, onChange}) => (
+    <Row justify="space-between" style={styles.row}>
+        <ScriptText aria-hidden onPress={() => onChange(!value)} style={styles.label}>
+            {label}
+        </ScriptText>
+        <Switch
+            aria-label={label}
+            value={value}
+            onValueChange={onChange}
+            trackColor={{false: COLORS.outline, true: COLORS.goldDark}}
+            style={styles.switch}
+        />
+    </Row>
+);
+
+export default SwitchRow;

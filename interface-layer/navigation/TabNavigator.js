@@ -1,0 +1,67 @@
+/**
+ * @file The seven tabs, each inside its own error boundary.
+ */
+
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {DarkTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {memo, useEffect} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {enableScreens} from 'react-native-screens';
+import {useAppData} from '../providers/AppDataProvider';
+import ChinesePage from '../screens/ChinesePage';
+import CrashPage from '../screens/CrashPage';
+import EthiopianPage from '../screens/EthiopianPage';
+import MatchPage from '../screens/MatchPage';
+import NumerologyPage from '../screens/NumerologyPage';
+import PreferencesPage from '../screens/PreferencesPage';
+import SavedPage from '../screens/SavedPage';
+import TodayPage from '../screens/TodayPage';
+import {COLORS} from '../utils/constants';
+import TabBar from './TabBar';
+
+// Detaches inactive tabs on every platform, so that they take no focus and no layout time.
+enableScreens();
+
+const Tab = createBottomTabNavigator();
+
+const NAVIGATION_THEME = {...DarkTheme, colors: {...DarkTheme.colors, background: COLORS.ink}};
+
+const renderTabBar = props => <TabBar {...props} />;
+
+const renderScreenLayout = ({children}) => (
+    <ErrorBoundary FallbackComponent={CrashPage}>{children}</ErrorBoundary>
+);
+
+const TabNavigator = () => {
+    const navigationRef = useNavigationContainerRef();
+    const {reminderService} = useAppData();
+
+    useEffect(() => {
+        // A reset remounts the tabs, which also closes dialogs and ends browsing on Today.
+        const openToday = () => navigationRef.resetRoot({routes: [{name: 'today'}]});
+
+        return reminderService.subscribeToOpen(openToday);
+    }, [navigationRef, reminderService]);
+
+    return (
+        <NavigationContainer
+            ref={navigationRef}
+            theme={NAVIGATION_THEME}
+            documentTitle={{enabled: false}}>
+            <Tab.Navigator
+                tabBar={renderTabBar}
+                screenLayout={renderScreenLayout}
+                screenOptions={{headerShown: false}}>
+                <Tab.Screen name="today" component={TodayPage} />
+                <Tab.Screen name="ethiopian" getComponent={() => EthiopianPage} />
+                <Tab.Screen name="numerology" getComponent={() => NumerologyPage} />
+                <Tab.Screen name="match" getComponent={() => MatchPage} />
+                <Tab.Screen name="chinese" getComponent={() => ChinesePage} />
+                <Tab.Screen name="saved" getComponent={() => SavedPage} />
+                <Tab.Screen name="settings" getComponent={() => PreferencesPage} />
+            </Tab.Navigator>
+        </NavigationContainer>
+    );
+};
+
+export default memo(TabNavigator);

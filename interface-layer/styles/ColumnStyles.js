@@ -1,0 +1,9 @@
+/**
+ * @file Styles for Column.
+ */
+
+import {StyleSheet} from 'react-native';
+
+export default StyleSheet.create({
+    fill: {flex: 1},
+});

@@ -1,0 +1,9 @@
+/**
+ * @file Styles for LineIcon.
+ */
+
+import {StyleSheet} from 'react-native';
+
+export default StyleSheet.create({
+    icon: {flexShrink: 0},
+});

@@ -1,0 +1,9 @@
+/**
+ * @file Styles for PageFrame.
+ */
+
+import {StyleSheet} from 'react-native';
+
+export default StyleSheet.create({
+    page: {flex: 1},
+});

@@ -1,0 +1,9 @@
+/**
+ * @file Styles for SectionSwitcher.
+ */
+
+import {StyleSheet} from 'react-native';
+
+export default StyleSheet.create({
+    hidden: {display: 'none'},
+});
