@@ -67,8 +67,9 @@ export const createReminderService = (store, clock, scheduler) => {
             ...buildContent(reminder.date, index === plan.length - 1),
         }));
 
-        await scheduler.scheduleAll(reminders, channelName);
+        // Saved first, because a scheduleAll that rejects can still have scheduled some reminders.
         await saveSchedule([...deliveredReminders, ...plan]);
+        await scheduler.scheduleAll(reminders, channelName);
     };
 
     return {

@@ -14,6 +14,13 @@ const saveChannel = name =>
         showBadge: false,
     });
 
+/** Android lets the user turn the channel off while the app's permission stays granted. */
+const canShowReminders = async ({granted}) => {
+    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+
+    return granted && channel?.importance !== Notifications.AndroidImportance.NONE;
+};
+
 const scheduleReminder = ({date, fireAt, title, body}) =>
     Notifications.scheduleNotificationAsync({
         identifier: `reminder-${date}`,
@@ -39,22 +46,26 @@ const enableForegroundDisplay = () =>
 export const notificationScheduler = {
     isSupported: true,
 
-    hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+    hasPermission: async () => canShowReminders(await Notifications.getPermissionsAsync()),
 
     requestPermission: async channelName => {
         // Android 13 and later show the permission prompt only after a channel exists.
         await saveChannel(channelName);
-        const {granted} = await Notifications.requestPermissionsAsync({
+        const permission = await Notifications.requestPermissionsAsync({
             ios: {allowAlert: true, allowSound: true},
         });
 
-        return granted;
+        return canShowReminders(permission);
     },
 
     scheduleAll: async (reminders, channelName) => {
         enableForegroundDisplay();
         await saveChannel(channelName);
-        await Promise.all(reminders.map(scheduleReminder));
+        const requests = reminders.map(scheduleReminder);
+
+        // Every request settles before a failure is reported, so a later cancelAll misses none.
+        await Promise.allSettled(requests);
+        await Promise.all(requests);
     },
 
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
