@@ -17,6 +17,8 @@ export const getReadingKey = ({createdAt, kind, id}) => `${KEY_PREFIX}${createdA
 
 export const getReadingKind = key => key.split('/')[1];
 
+const getCreationTime = key => key.slice(KEY_PREFIX.length).split('/')[0];
+
 const listSortedKeys = async ({listKeys}) => (await listKeys(KEY_PREFIX)).sort().reverse();
 
 const serializeContent = ({profileId, lang, payload}) => JSON.stringify([profileId, lang, payload]);
@@ -42,8 +44,12 @@ export const createReadingService = (store, clock) => ({
     saveReading: draft =>
         store.runExclusive(async operations => {
             const kind = KIND_BY_PAYLOAD_TYPE[draft.payload.type];
+            const createdAt = clock.now().toISOString();
             const keys = await listSortedKeys(operations);
-            const newestKey = keys.find(key => getReadingKind(key) === kind);
+            // After the clock is set back, older readings have later creation times.
+            const newestKey = keys.find(
+                key => getReadingKind(key) === kind && getCreationTime(key) <= createdAt,
+            );
             const newest =
                 newestKey && (await operations.readRecord(newestKey, ReadingSchema)).data;
 
@@ -55,7 +61,7 @@ export const createReadingService = (store, clock) => ({
                 id: randomUUID(),
                 kind,
                 label: normalizeLabel(draft.label),
-                createdAt: clock.now().toISOString(),
+                createdAt,
             });
         }),
 
@@ -67,9 +73,13 @@ export const createReadingService = (store, clock) => ({
 
     deleteReading: key => store.runExclusive(({removeRecord}) => removeRecord(key)),
 
-    /** Undoes deleteReading. */
+    /** Undoes deleteReading and resolves to `reading`. An existing record is left unchanged. */
     restoreReading: reading =>
-        store.runExclusive(async operations =>
-            insertReading(operations, await operations.listKeys(KEY_PREFIX), reading),
-        ),
+        store.runExclusive(async operations => {
+            const keys = await operations.listKeys(KEY_PREFIX);
+
+            return keys.includes(getReadingKey(reading))
+                ? reading
+                : insertReading(operations, keys, reading);
+        }),
 });
