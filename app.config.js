@@ -70,6 +70,7 @@ module.exports = {
         // Mods run in reverse order, so this entry must precede expo-notifications.
         './plugins/withLocalNotificationsOnly',
         './plugins/withStorageSize',
+        './plugins/withDarkNavigationBar',
         ['expo-localization', {supportedLocales: ['en', 'am']}],
         [
             'expo-notifications',
