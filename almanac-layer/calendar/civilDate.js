@@ -14,6 +14,7 @@ const DAYS_PER_4_YEARS = 1461;
 const DAYS_PER_5_MONTHS = 153;
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
 
 const isLeapYear = year => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
@@ -35,15 +36,19 @@ export const assertDayExists = (calendar, {year, month, day}, monthLength) => {
     }
 };
 
+/** Returns the two digits of `text` at `index` as a number, without allocating a substring. */
+const parseTwoDigits = (text, index) =>
+    10 * (text.charCodeAt(index) - ZERO_CHAR_CODE) + (text.charCodeAt(index + 1) - ZERO_CHAR_CODE);
+
 /** Returns `{year, month, day}` of `date`. Throws InputError if it is malformed or impossible. */
 export const splitDate = date => {
     if (!DATE_PATTERN.test(date)) {
         throw new InputError('dateMissing');
     }
     const parts = {
-        year: Number(date.slice(0, 4)),
-        month: Number(date.slice(5, 7)),
-        day: Number(date.slice(8)),
+        year: 100 * parseTwoDigits(date, 0) + parseTwoDigits(date, 2),
+        month: parseTwoDigits(date, 5),
+        day: parseTwoDigits(date, 8),
     };
 
     assertDayExists('gregorian', parts, getGregorianMonthLength(parts.year, parts.month));
