@@ -7,6 +7,9 @@ import {InputError} from '../InputError';
 export const MAX_NAME_LENGTH = 80;
 export const MAX_LABEL_LENGTH = 60;
 
+/** A character decomposes into at most four code points, each of at most two UTF-16 code units. */
+const MAX_CODE_UNITS_PER_CHARACTER = 8;
+
 const ETHIOPIC_PATTERN = /[\u1200-\u139F\u2D80-\u2DDF\uAB00-\uAB2F\u{1E7E0}-\u{1E7FF}]/u;
 const LATIN_PATTERN = /[A-Za-z]/;
 const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cf}]*$/u;
@@ -22,6 +25,10 @@ export const hasEthiopic = text => ETHIOPIC_PATTERN.test(text);
 export const hasLatin = text => LATIN_PATTERN.test(text);
 
 const normalizeText = (text, maxLength, errorCode) => {
+    // Checked first, because NFC takes quadratic time on a long run of combining marks.
+    if (text.length > MAX_CODE_UNITS_PER_CHARACTER * maxLength) {
+        throw new InputError(errorCode, {max: maxLength});
+    }
     const normalized = text.trim().replace(/\s+/g, ' ').normalize('NFC');
 
     if ([...normalized].length > maxLength) {
