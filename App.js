@@ -4,45 +4,46 @@
 
 import {useFonts} from 'expo-font';
 import {StatusBar} from 'expo-status-bar';
-import {useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {FONT_FILES} from './interface-layer/assets/fonts';
-import {createI18n, getSuggestedLanguage} from './interface-layer/locales/i18n';
+import useAppDataLoader from './interface-layer/hooks/useAppDataLoader';
 import RootNavigator from './interface-layer/navigation/RootNavigator';
 import AppDataProvider from './interface-layer/providers/AppDataProvider';
 import ClockProvider from './interface-layer/providers/ClockProvider';
+import MotionProvider from './interface-layer/providers/MotionProvider';
 import NoticeProvider from './interface-layer/providers/NoticeProvider';
 import PreferencesProvider from './interface-layer/providers/PreferencesProvider';
 import ProfilesProvider from './interface-layer/providers/ProfilesProvider';
 import ReadingsProvider from './interface-layer/providers/ReadingsProvider';
-import ThemeProvider from './interface-layer/providers/ThemeProvider';
+import LaunchErrorPage from './interface-layer/screens/LaunchErrorPage';
 import styles from './interface-layer/styles/AppStyles';
 
 const App = ({services}) => {
-    const [i18n] = useState(() => createI18n(getSuggestedLanguage()));
     const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+    const {appData, hasFailed, retry} = useAppDataLoader(services);
+    const canDrawText = areFontsLoaded || Boolean(fontError);
 
     return (
-        <SafeAreaProvider style={styles.root}>
-            <I18nextProvider i18n={i18n}>
-                <ThemeProvider>
-                    <StatusBar style="light" />
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
+            <StatusBar style="light" />
+            {canDrawText && hasFailed && <LaunchErrorPage onRetry={retry} />}
+            {canDrawText && appData && (
+                <AppDataProvider appData={appData}>
                     <ClockProvider clock={services.clock}>
-                        <AppDataProvider services={services}>
+                        <MotionProvider>
                             <NoticeProvider>
                                 <PreferencesProvider>
                                     <ProfilesProvider>
                                         <ReadingsProvider>
-                                            {(areFontsLoaded || fontError) && <RootNavigator />}
+                                            <RootNavigator />
                                         </ReadingsProvider>
                                     </ProfilesProvider>
                                 </PreferencesProvider>
                             </NoticeProvider>
-                        </AppDataProvider>
+                        </MotionProvider>
                     </ClockProvider>
-                </ThemeProvider>
-            </I18nextProvider>
+                </AppDataProvider>
+            )}
         </SafeAreaProvider>
     );
 };

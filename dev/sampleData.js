@@ -3,7 +3,7 @@
  */
 
 import {createDateInput} from '../almanac-layer/calendar/dateInput';
-import {createI18n} from '../interface-layer/locales/i18n';
+import {getI18n} from '../interface-layer/locales/i18n';
 import {
     buildChinesePayload,
     buildConversionPayload,
@@ -61,9 +61,13 @@ export const storeSampleData = async services => {
     );
 
     for (const [index, buildPayload] of PAYLOAD_BUILDERS.entries()) {
-        const i18n = createI18n(LANGUAGES[index % LANGUAGES.length]);
+        const i18n = getI18n(LANGUAGES[index % LANGUAGES.length]);
         const payload = buildPayload(i18n.t);
-        const label = formatDefaultLabel(i18n, payload, getLocalDate(services.clock.now()));
+        const label = formatDefaultLabel(
+            i18n.language,
+            payload,
+            getLocalDate(services.clock.now()),
+        );
 
         await readingService.saveReading({label, profileId, lang: i18n.language, payload});
     }

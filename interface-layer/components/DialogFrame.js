@@ -6,7 +6,7 @@
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReducedMotion} from '../providers/ThemeProvider';
+import {useReducedMotion} from '../providers/MotionProvider';
 import styles from '../styles/DialogFrameStyles';
 import {COLORS} from '../utils/constants';
 import KeyboardSafeScroll from './KeyboardSafeScroll';

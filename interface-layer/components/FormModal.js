@@ -4,6 +4,7 @@
 
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import useAnnouncement from '../hooks/useAnnouncement';
 import useDisclosure from '../hooks/useDisclosure';
 import styles from '../styles/FormModalStyles';
 import DialogActions from './DialogActions';
@@ -11,43 +12,45 @@ import DialogFrame from './DialogFrame';
 import ErrorNote from './ErrorNote';
 import ScriptText from './ScriptText';
 
-const FormModal = ({title, submitLabel, isDirty, error, onSubmit, onClose, children}) => {
+/** A `prompt`, `{message, confirmLabel, onConfirm, onCancel}`, replaces the form's buttons. */
+const FormModal = ({title, submitLabel, isDirty, error, prompt, onSubmit, onClose, children}) => {
     const {t} = useTranslation();
-    const discardPrompt = useDisclosure();
+    const discard = useDisclosure();
 
-    const actions = discardPrompt.isOpen ? (
+    const discardPrompt = {
+        message: t('common.discardQuestion'),
+        cancelLabel: t('common.keepEditing'),
+        confirmLabel: t('common.discard'),
+        onCancel: discard.close,
+        onConfirm: onClose,
+    };
+    const submitActions = {
+        confirmLabel: submitLabel ?? t('common.save'),
+        onCancel: onClose,
+        onConfirm: onSubmit,
+    };
+    const {message, ...buttonProps} = discard.isOpen ? discardPrompt : prompt || submitActions;
+
+    const actions = (
         <>
-            <ScriptText role="alert" style={styles.message}>
-                {t('common.discardQuestion')}
-            </ScriptText>
-            <DialogActions
-                isDestructive
-                cancelLabel={t('common.keepEditing')}
-                confirmLabel={t('common.discard')}
-                onCancel={discardPrompt.close}
-                onConfirm={onClose}
-            />
-        </>
-    ) : (
-        <>
+            {message && (
+                <ScriptText role="alert" style={styles.message}>
+                    {message}
+                </ScriptText>
+            )}
             {error && (
                 <View style={styles.message}>
                     <ErrorNote error={error} />
                 </View>
             )}
-            <DialogActions
-                confirmLabel={submitLabel ?? t('common.save')}
-                onCancel={onClose}
-                onConfirm={onSubmit}
-            />
+            <DialogActions isDestructive={Boolean(message)} {...buttonProps} />
         </>
     );
 
+    useAnnouncement(message);
+
     return (
-        <DialogFrame
-            title={title}
-            actions={actions}
-            onClose={isDirty ? discardPrompt.toggle : onClose}>
+        <DialogFrame title={title} actions={actions} onClose={isDirty ? discard.toggle : onClose}>
             {children}
         </DialogFrame>
     );

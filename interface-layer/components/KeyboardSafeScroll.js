@@ -6,12 +6,12 @@ import {ScrollView, View} from 'react-native';
 import styles from '../styles/KeyboardSafeScrollStyles';
 
 /** iOS insets the scroll view itself. On Android, the enclosing PageFrame shrinks it. */
-const KeyboardSafeScroll = ({bottomInset = 0, children}) => (
+const KeyboardSafeScroll = ({bottomInset = 0, isCentered = false, children}) => (
     <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        contentContainerStyle={{paddingBottom: bottomInset}}>
+        contentContainerStyle={[isCentered && styles.centered, {paddingBottom: bottomInset}]}>
         <View style={styles.column}>{children}</View>
     </ScrollView>
 );

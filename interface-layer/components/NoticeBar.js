@@ -6,17 +6,17 @@ import {useTranslation} from 'react-i18next';
 import {Snackbar} from 'react-native-paper';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useErrorFormat from '../hooks/useErrorFormat';
+import {useReducedMotion} from '../providers/MotionProvider';
 import {useCurrentNotice, useNotices} from '../providers/NoticeProvider';
-import {useReducedMotion} from '../providers/ThemeProvider';
 import styles from '../styles/NoticeBarStyles';
 import {COLORS, SIZES} from '../utils/constants';
+import {PAPER_THEME} from '../utils/paperTheme';
 import Row from './Row';
 import ScriptText from './ScriptText';
 import TextButton from './TextButton';
 
 const CONFIRMATION_DURATION_MS = 7000;
 const ERROR_DURATION_MS = 12000;
-const MOTIONLESS_THEME = {animation: {scale: 0}};
 
 const NoticeBar = ({bottomInset = 0}) => {
     const {t} = useTranslation();
@@ -43,7 +43,7 @@ const NoticeBar = ({bottomInset = 0}) => {
             visible
             duration={notice.error ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS}
             elevation={0}
-            theme={isMotionReduced ? MOTIONLESS_THEME : undefined}
+            theme={{...PAPER_THEME, animation: {scale: isMotionReduced ? 0 : 1}}}
             wrapperStyle={[styles.wrapper, {paddingBottom: bottomInset}]}
             style={styles.bar}
             contentStyle={styles.content}

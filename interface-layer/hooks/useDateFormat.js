@@ -5,10 +5,6 @@
 import {useTranslation} from 'react-i18next';
 import {createDateFormat} from '../utils/dateFormat';
 
-const useDateFormat = () => {
-    const {t, i18n} = useTranslation();
-
-    return createDateFormat(t, i18n.language);
-};
+const useDateFormat = () => createDateFormat(useTranslation().i18n.language);
 
 export default useDateFormat;

@@ -1,5 +1,5 @@
 /**
- * @file Creates the i18next instance, with both languages bundled and English as the fallback.
+ * @file One i18next instance for each language, with English as the fallback.
  */
 
 import {getLocales} from 'expo-localization';
@@ -26,4 +26,12 @@ export const createI18n = language => {
         interpolation: {escapeValue: false},
     });
     return i18n;
+};
+
+const instancesByLanguage = {};
+
+/** Returns the shared instance for `language`. An instance never changes its language. */
+export const getI18n = language => {
+    instancesByLanguage[language] ??= createI18n(language);
+    return instancesByLanguage[language];
 };

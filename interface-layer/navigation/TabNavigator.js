@@ -1,15 +1,13 @@
 /**
- * @file The seven tabs, each inside its own error boundary.
+ * @file The seven tabs, each loaded when it is first opened.
  */
 
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DarkTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {memo, useEffect} from 'react';
-import {ErrorBoundary} from 'react-error-boundary';
 import {enableScreens} from 'react-native-screens';
 import {useAppData} from '../providers/AppDataProvider';
 import ChinesePage from '../screens/ChinesePage';
-import CrashPage from '../screens/CrashPage';
 import EthiopianPage from '../screens/EthiopianPage';
 import MatchPage from '../screens/MatchPage';
 import NumerologyPage from '../screens/NumerologyPage';
@@ -18,6 +16,7 @@ import SavedPage from '../screens/SavedPage';
 import TodayPage from '../screens/TodayPage';
 import {COLORS} from '../utils/constants';
 import TabBar from './TabBar';
+import TabLayout from './TabLayout';
 
 // Detaches inactive tabs on every platform, so that they take no focus and no layout time.
 enableScreens();
@@ -28,9 +27,7 @@ const NAVIGATION_THEME = {...DarkTheme, colors: {...DarkTheme.colors, background
 
 const renderTabBar = props => <TabBar {...props} />;
 
-const renderScreenLayout = ({children}) => (
-    <ErrorBoundary FallbackComponent={CrashPage}>{children}</ErrorBoundary>
-);
+const renderScreenLayout = ({children}) => <TabLayout>{children}</TabLayout>;
 
 const TabNavigator = () => {
     const navigationRef = useNavigationContainerRef();

@@ -1,10 +1,11 @@
 /**
- * @file Provides the stored settings and the actions that change them.
+ * @file Provides the stored settings, the current language and the actions that change them.
  */
 
 import {createContext, useContext, useMemo, useState} from 'react';
-import {I18nContext} from 'react-i18next';
+import {getSuggestedLanguage} from '../locales/i18n';
 import {useAppData} from './AppDataProvider';
+import LanguageProvider from './LanguageProvider';
 import {useNotices} from './NoticeProvider';
 
 const PreferencesContext = createContext(null);
@@ -12,10 +13,10 @@ const PreferencesContext = createContext(null);
 export const usePreferences = () => useContext(PreferencesContext);
 
 const PreferencesProvider = ({children}) => {
-    const {i18n} = useContext(I18nContext);
     const {initialState, preferenceService} = useAppData();
     const {showNotice} = useNotices();
     const [settings, setSettings] = useState(initialState.settings);
+    const [language, setLanguage] = useState(() => settings.lang ?? getSuggestedLanguage());
 
     const actions = useMemo(() => {
         /** Stores `changes`, then applies them. Shows a notice and changes nothing on failure. */
@@ -26,16 +27,20 @@ const PreferencesProvider = ({children}) => {
 
         /** Applies `lang` before storing it, so that a failed write can be read in `lang`. */
         const changeLanguage = lang => {
-            i18n.changeLanguage(lang);
+            setLanguage(lang);
             return updateSettings({lang});
         };
 
         return {updateSettings, changeLanguage};
-    }, [i18n, preferenceService, showNotice]);
+    }, [preferenceService, showNotice]);
 
     const value = useMemo(() => ({settings, ...actions}), [settings, actions]);
 
-    return <PreferencesContext value={value}>{children}</PreferencesContext>;
+    return (
+        <PreferencesContext value={value}>
+            <LanguageProvider language={language}>{children}</LanguageProvider>
+        </PreferencesContext>
+    );
 };
 
 export default PreferencesProvider;

@@ -2,19 +2,20 @@
  * @file Shown when the stored data cannot be read at launch. It writes nothing.
  */
 
-import {useTranslation} from 'react-i18next';
+import {useState} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import KeyboardSafeScroll from '../components/KeyboardSafeScroll';
 import MascotMessage from '../components/MascotMessage';
 import PageFrame from '../components/PageFrame';
 import RaisedButton from '../components/RaisedButton';
 import TextButton from '../components/TextButton';
-import {getOtherLanguage} from '../locales/i18n';
+import {getI18n, getOtherLanguage, getSuggestedLanguage} from '../locales/i18n';
 
 const LaunchErrorPage = ({onRetry}) => {
-    const {t, i18n} = useTranslation();
     const insets = useSafeAreaInsets();
-    const otherLanguage = getOtherLanguage(i18n.language);
+    const [language, setLanguage] = useState(getSuggestedLanguage);
+    const {t} = getI18n(language);
+    const otherLanguage = getOtherLanguage(language);
 
     return (
         <PageFrame title={t('app.name')}>
@@ -24,7 +25,7 @@ const LaunchErrorPage = ({onRetry}) => {
                     <TextButton
                         label={t('language.name', {lng: otherLanguage})}
                         align="center"
-                        onPress={() => i18n.changeLanguage(otherLanguage)}
+                        onPress={() => setLanguage(otherLanguage)}
                     />
                 </MascotMessage>
             </KeyboardSafeScroll>

@@ -57,7 +57,10 @@ const OnboardingPage = () => {
                     />
                 )
             }>
-            <KeyboardSafeScroll key={String(isProfileStep)} bottomInset={insets.bottom}>
+            <KeyboardSafeScroll
+                key={String(isProfileStep)}
+                isCentered={!isProfileStep}
+                bottomInset={insets.bottom}>
                 {isProfileStep ? (
                     <ProfileStep form={form} onSkip={() => finishOnboarding(null)} />
                 ) : (

@@ -13,4 +13,7 @@ export const CONTENT_COLUMN = {
     width: '100%',
 };
 
-export default StyleSheet.create({column: CONTENT_COLUMN});
+export default StyleSheet.create({
+    column: CONTENT_COLUMN,
+    centered: {flexGrow: 1, justifyContent: 'center'},
+});

@@ -11,8 +11,7 @@ export default StyleSheet.create({
         borderColor: COLORS.line,
         borderRadius: SIZES.cardRadius,
         borderWidth: 1,
-        paddingHorizontal: 10,
-        paddingVertical: 6,
     },
     selected: {backgroundColor: COLORS.ink, borderColor: COLORS.gold},
+    radio: {flex: 1, paddingLeft: 10, paddingVertical: 6},
 });

@@ -25,7 +25,7 @@ export const LATIN_STYLES = StyleSheet.create({
 });
 
 export const ETHIOPIC_STYLES = StyleSheet.create({
-    display: createTextStyle(FONTS.ethiopicHeading, 26, 42),
+    display: createTextStyle(FONTS.ethiopicHeading, 23, 40),
     title: createTextStyle(FONTS.ethiopicHeading, 20, 31),
     heading: createTextStyle(FONTS.ethiopicHeading, 17, 27),
     button: createTextStyle(FONTS.ethiopicHeading, 15, 23),

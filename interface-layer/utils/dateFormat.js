@@ -6,9 +6,11 @@ import {getWeekdayIndex} from '../../almanac-layer/calendar/civilDate';
 import {CALENDARS} from '../../almanac-layer/calendar/dateInput';
 import {convertToEthiopianTime} from '../../almanac-layer/calendar/ethiopianClock';
 import {getLocalDate, getLocalTime} from '../../service-layer/localTime';
+import {getI18n} from '../locales/i18n';
 
 /** The `calendar` parameter of each formatter defaults to the usual calendar of `language`. */
-export const createDateFormat = (t, language) => {
+export const createDateFormat = language => {
+    const {t} = getI18n(language);
     const primaryCalendar = language === 'am' ? 'ethiopian' : 'gregorian';
 
     const createFormatter =

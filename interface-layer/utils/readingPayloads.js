@@ -29,8 +29,11 @@ export const buildForecastPayload = (t, {sign, span, date}) => {
         startDate: period.startDate,
         endDate: period.endDate,
         ruler: getForecastRuler(sign, span, period),
-        headline: forecast.headlineId ? t(`forecasts.${forecast.headlineId}`) : null,
-        areas: forecast.areas.map(area => ({...area, text: t(`forecasts.${area.templateId}`)})),
+        headline: forecast.headlineId ? t(`forecasts.day.headline.${forecast.headlineId}`) : null,
+        areas: forecast.areas.map(entry => ({
+            ...entry,
+            text: t(`forecasts.${span}.${entry.area}.${entry.templateId}`),
+        })),
     };
 };
 

@@ -6,6 +6,7 @@ import {CALENDARS} from '../../almanac-layer/calendar/dateInput';
 import {DIMENSIONS} from '../../almanac-layer/match/match';
 import {getSignInfo} from '../../almanac-layer/zodiac/signs';
 import {KIND_BY_PAYLOAD_TYPE} from '../../service-layer/storage/recordSchemas';
+import {getI18n} from '../locales/i18n';
 import {createDateFormat} from './dateFormat';
 import {formatHolidayName} from './holidayFormat';
 
@@ -103,26 +104,20 @@ const DESCRIBERS = {
     chinese: describeChinese,
 };
 
-const describePayload = (i18n, lang, payload) => {
-    const t = i18n.getFixedT(lang);
+const describePayload = (lang, payload) =>
+    DESCRIBERS[payload.type](payload, getI18n(lang).t, createDateFormat(lang));
 
-    return DESCRIBERS[payload.type](payload, t, createDateFormat(t, lang));
-};
+export const formatReadingTitle = (lang, payload) => describePayload(lang, payload).title;
 
-export const formatReadingTitle = (i18n, lang, payload) =>
-    describePayload(i18n, lang, payload).title;
+export const formatShareText = (lang, payload) => {
+    const {title, paragraphs} = describePayload(lang, payload);
 
-export const formatShareText = (i18n, lang, payload) => {
-    const {title, paragraphs} = describePayload(i18n, lang, payload);
-
-    return [title, ...paragraphs, i18n.t('share.signature', {lng: lang})]
-        .filter(Boolean)
-        .join('\n\n');
+    return [title, ...paragraphs, getI18n(lang).t('share.signature')].filter(Boolean).join('\n\n');
 };
 
 /** Returns the label of an unnamed reading: its kind and the `date` on which it was saved. */
-export const formatDefaultLabel = (i18n, payload, date) => {
-    const {formatShortDate} = createDateFormat(i18n.t, i18n.language);
+export const formatDefaultLabel = (lang, payload, date) => {
+    const kindName = getI18n(lang).t(`kinds.${KIND_BY_PAYLOAD_TYPE[payload.type]}`);
 
-    return `${i18n.t(`kinds.${KIND_BY_PAYLOAD_TYPE[payload.type]}`)} · ${formatShortDate(date)}`;
+    return `${kindName} · ${createDateFormat(lang).formatShortDate(date)}`;
 };

@@ -7,7 +7,7 @@ import {forecastOf} from '../../almanac-layer/forecast/forecast';
 
 export const buildReminderContent = (t, {sign, date, isLast}) => {
     const headline = sign
-        ? t(`forecasts.${forecastOf(sign, 'day', date).headlineId}`)
+        ? t(`forecasts.day.headline.${forecastOf(sign, 'day', date).headlineId}`)
         : t('reminder.noSignBody');
 
     return {

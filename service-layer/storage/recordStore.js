@@ -74,7 +74,25 @@ const createOperations = storage => {
 
     const removeRecord = key => callStorage('deleteFailed', key, () => storage.removeItem(key));
 
-    return {listKeys, readRecord, requireRecord, writeRecord, updateRecord, removeRecord};
+    // storage.clear() would also drop the flag that excludes the store from iCloud backups.
+    const removeAllRecords = () =>
+        callStorage('deleteFailed', '*', async () => {
+            const keys = await storage.getAllKeys();
+
+            if (keys.length > 0) {
+                await storage.multiRemove(keys);
+            }
+        });
+
+    return {
+        listKeys,
+        readRecord,
+        requireRecord,
+        writeRecord,
+        updateRecord,
+        removeRecord,
+        removeAllRecords,
+    };
 };
 
 export const createRecordStore = storage => {
@@ -94,7 +112,7 @@ export const createRecordStore = storage => {
     /** Removes every key and closes the store, so that no pending work can write afterwards. */
     const clearAndClose = () =>
         runExclusive(async () => {
-            await callStorage('deleteFailed', '*', () => storage.clear());
+            await operations.removeAllRecords();
             isClosed = true;
         });
 

@@ -83,7 +83,11 @@ describe.each(LANGUAGES)('in %s', language => {
         ['spans', 4, SPANS],
         ['areas', 4, AREAS],
         ['today.ruler', 4, SPANS],
-        ['forecasts', 1200, templateTables.flatMap(({ids}) => ids)],
+        [
+            'forecasts',
+            1200,
+            templateTables.flatMap(({span, area, ids}) => joinPaths([`${span}.${area}`], ids)),
+        ],
         ['planets', 7, PLANET_IDS],
         ['phases', 4, PRINCIPAL_PHASES],
         ['intermediatePhases', 4, PRINCIPAL_PHASES],

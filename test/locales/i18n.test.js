@@ -9,8 +9,6 @@ import {createDateFormat} from '../../interface-layer/utils/dateFormat';
 
 jest.mock('expo-localization', () => ({getLocales: jest.fn()}));
 
-const createLanguageFormat = language => createDateFormat(createI18n(language).t, language);
-
 test.each([
     [['am', 'en'], 'am'],
     [['en', 'am'], 'en'],
@@ -51,12 +49,12 @@ test.each([
     ['am', 'gregorian', 'ሴፕቴምበር 12 ቀን 2023 እ.ኤ.አ.'],
     ['am', 'ethiopian', 'መስከረም 1 ቀን 2016 ዓ.ም.'],
 ])('%s writes the %s date of 2023-09-12 as %s', (language, calendar, expected) => {
-    expect(createLanguageFormat(language).formatLongDate('2023-09-12', calendar)).toBe(expected);
+    expect(createDateFormat(language).formatLongDate('2023-09-12', calendar)).toBe(expected);
 });
 
 test.each([
     ['en', '1:00 in the morning'],
     ['am', 'ጠዋት 1:00'],
 ])('%s writes 07:00 on the Ethiopian clock as %s', (language, expected) => {
-    expect(createLanguageFormat(language).formatEthiopianTime('07:00')).toBe(expected);
+    expect(createDateFormat(language).formatEthiopianTime('07:00')).toBe(expected);
 });

@@ -17,11 +17,11 @@ const expectWordCountsWithin = (rows, {rowCount, min, max}) => {
 
 describe('English word counts', () => {
     test.each([
-        [144, 'headlines', 1, 10, /^forecasts\.day-headline-/],
-        [576, 'day forecasts', 25, 40, /^forecasts\.day-(?!headline-)/],
-        [288, 'week forecasts', 35, 50, /^forecasts\.week-/],
-        [96, 'month forecasts', 45, 60, /^forecasts\.month-/],
-        [96, 'year forecasts', 55, 75, /^forecasts\.year-/],
+        [144, 'headlines', 1, 10, /^forecasts\.day\.headline\./],
+        [576, 'day forecasts', 25, 40, /^forecasts\.day\.(?!headline)/],
+        [288, 'week forecasts', 35, 50, /^forecasts\.week\./],
+        [96, 'month forecasts', 45, 60, /^forecasts\.month\./],
+        [96, 'year forecasts', 55, 75, /^forecasts\.year\./],
         [47, 'numerology meanings', 90, 140, /^readings\.numerology\..*\.text$/],
     ])('the %d %s have %d to %d words each', (rowCount, description, min, max, idPattern) => {
         expectWordCountsWithin(listMatchingTexts('en', idPattern), {rowCount, min, max});

@@ -193,7 +193,7 @@ describe('deleteAllData', () => {
     });
 
     test('rejects if the store cannot be cleared, and can be retried', async () => {
-        storage.failingMethods.add('clear');
+        storage.failingMethods.add('multiRemove');
         await expect(appData.deleteAllData()).rejects.toMatchObject({code: 'deleteFailed'});
 
         storage.failingMethods.clear();

@@ -20,6 +20,7 @@ export const createFakeStorage = (initialEntries = {}) => {
         getItem: key => runMethod('getItem', () => entries.get(key) ?? null),
         setItem: (key, value) => runMethod('setItem', () => entries.set(key, value)),
         removeItem: key => runMethod('removeItem', () => entries.delete(key)),
-        clear: () => runMethod('clear', () => entries.clear()),
+        multiRemove: keys =>
+            runMethod('multiRemove', () => keys.forEach(key => entries.delete(key))),
     };
 };

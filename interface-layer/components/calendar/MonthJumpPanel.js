@@ -30,7 +30,7 @@ const MonthJumpPanel = ({yearMonth, maxDate, onJump}) => {
                 error={error}
                 hint={t('month.jumpHint')}
                 inputMode="numeric"
-                selectTextOnFocus
+
                 onChangeText={setYearText}
                 onSubmitEditing={() => handleJump(yearMonth.month)}
             />

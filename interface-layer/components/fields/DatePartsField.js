@@ -46,7 +46,7 @@ const DatePartsField = ({value, error, isSubmitted = false, onChange}) => {
                 value={value[part]}
                 isInvalid={Boolean(error) && !isHint}
                 inputMode="numeric"
-                selectTextOnFocus
+
                 onChangeText={text => onChange({...value, [part]: text})}
             />
         </View>

@@ -3,30 +3,34 @@
  */
 
 import {View} from 'react-native';
+import {PaperProvider} from 'react-native-paper';
 import {Calendar} from 'react-native-paper-dates';
 import {MIN_DATE, splitDate} from '../../../almanac-layer/calendar/civilDate';
 import {createLocalInstant, getLocalDate} from '../../../service-layer/localTime';
 import usePickerLocale from '../../hooks/usePickerLocale';
 import styles from '../../styles/GregorianDatePickerStyles';
+import {PAPER_SETTINGS, PAPER_THEME} from '../../utils/paperTheme';
 
 const GregorianDatePicker = ({date, maxDate, onSelect}) => {
     const locale = usePickerLocale();
 
     return (
         <View style={styles.calendar}>
-            <Calendar
-                mode="single"
-                locale={locale}
-                startWeekOnMonday
-                date={createLocalInstant(date, '12:00')}
-                startYear={splitDate(MIN_DATE).year}
-                endYear={splitDate(maxDate).year}
-                validRange={{
-                    startDate: createLocalInstant(MIN_DATE, '00:00'),
-                    endDate: createLocalInstant(maxDate, '23:59'),
-                }}
-                onChange={selection => onSelect(getLocalDate(selection.date))}
-            />
+            <PaperProvider theme={PAPER_THEME} settings={PAPER_SETTINGS}>
+                <Calendar
+                    mode="single"
+                    locale={locale}
+                    startWeekOnMonday
+                    date={createLocalInstant(date, '12:00')}
+                    startYear={splitDate(MIN_DATE).year}
+                    endYear={splitDate(maxDate).year}
+                    validRange={{
+                        startDate: createLocalInstant(MIN_DATE, '00:00'),
+                        endDate: createLocalInstant(maxDate, '23:59'),
+                    }}
+                    onChange={selection => onSelect(getLocalDate(selection.date))}
+                />
+            </PaperProvider>
         </View>
     );
 };

@@ -4,11 +4,13 @@
 
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ThemeProvider} from 'react-native-paper';
 import {TimePicker} from 'react-native-paper-dates';
 import {joinTime, splitTime} from '../../../almanac-layer/calendar/ethiopianClock';
 import useDateFormat from '../../hooks/useDateFormat';
 import usePickerLocale from '../../hooks/usePickerLocale';
 import {COLORS} from '../../utils/constants';
+import {PAPER_THEME} from '../../utils/paperTheme';
 import DialogActions from '../DialogActions';
 import DialogFrame from '../DialogFrame';
 import Note from '../Note';
@@ -55,16 +57,18 @@ const TimePickerModal = ({initialTime, onChange, onClose}) => {
             <Note icon="clock" color={COLORS.mint}>
                 {t('time.echo', {time: formatEthiopianTime(time)})}
             </Note>
-            <TimePicker
-                {...splitTime(time)}
-                use24HourClock
-                locale={locale}
-                inputType={isTyping ? 'keyboard' : 'picker'}
-                inputFontSize={44}
-                focused={focusedPart}
-                onFocusInput={setFocusedPart}
-                onChange={handleClockChange}
-            />
+            <ThemeProvider theme={PAPER_THEME}>
+                <TimePicker
+                    {...splitTime(time)}
+                    use24HourClock
+                    locale={locale}
+                    inputType={isTyping ? 'keyboard' : 'picker'}
+                    inputFontSize={44}
+                    focused={focusedPart}
+                    onFocusInput={setFocusedPart}
+                    onChange={handleClockChange}
+                />
+            </ThemeProvider>
         </DialogFrame>
     );
 };

@@ -8,7 +8,7 @@ import {SIZES} from '../../utils/constants';
 import Column from '../Column';
 import ProfileOption from './ProfileOption';
 
-const ProfileOptions = ({selectedId, onSelect}) => {
+const ProfileOptions = ({selectedId, onSelect, onEdit}) => {
     const {t} = useTranslation();
     const {profiles} = useProfiles();
 
@@ -19,7 +19,8 @@ const ProfileOptions = ({selectedId, onSelect}) => {
                     key={profile.id}
                     profile={profile}
                     isSelected={profile.id === selectedId}
-                    onPress={() => onSelect(profile.id)}
+                    onSelect={onSelect}
+                    onEdit={onEdit}
                 />
             ))}
         </Column>

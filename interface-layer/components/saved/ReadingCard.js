@@ -37,7 +37,7 @@ const ReadingCard = ({reading}) => {
                 <ListRow
                     leading={<RaisedDisc size={40} {...KIND_APPEARANCE[reading.kind]} />}
                     title={reading.label}
-                    subtitle={formatReadingTitle(i18n, i18n.language, reading.payload)}
+                    subtitle={formatReadingTitle(i18n.language, reading.payload)}
                     trailing={<LineIcon name="chevronRight" color={COLORS.soft} size={16} />}
                 />
             </SwipeToDelete>

@@ -2,9 +2,7 @@
  * @file Draws a stored `payload` with its tab's result components, in the language `lang`.
  */
 
-import {useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
-import {createI18n} from '../../locales/i18n';
+import LanguageProvider from '../../providers/LanguageProvider';
 import ChineseResult from '../chinese/ChineseResult';
 import ConversionResult from '../ethiopian/ConversionResult';
 import PairingResult from '../ethiopian/PairingResult';
@@ -52,10 +50,8 @@ const renderPayload = payload => {
     }
 };
 
-const ReadingSnapshot = ({payload, lang}) => {
-    const [savedI18n] = useState(() => createI18n(lang));
-
-    return <I18nextProvider i18n={savedI18n}>{renderPayload(payload)}</I18nextProvider>;
-};
+const ReadingSnapshot = ({payload, lang}) => (
+    <LanguageProvider language={lang}>{renderPayload(payload)}</LanguageProvider>
+);
 
 export default ReadingSnapshot;

@@ -25,7 +25,7 @@ const RenameModal = ({reading, onClose}) => {
             return;
         }
         const defaultLabel = formatDefaultLabel(
-            i18n,
+            i18n.language,
             reading.payload,
             getLocalDate(new Date(reading.createdAt)),
         );
@@ -46,7 +46,7 @@ const RenameModal = ({reading, onClose}) => {
                 value={label}
                 error={labelError}
                 autoCapitalize="sentences"
-                selectTextOnFocus
+
                 onChangeText={setLabel}
                 onSubmitEditing={submit}
             />

@@ -24,7 +24,7 @@ const ResultActions = ({payload}) => {
     const handleSave = async () => {
         try {
             await saveReading({
-                label: formatDefaultLabel(i18n, payload, today),
+                label: formatDefaultLabel(i18n.language, payload, today),
                 profileId: activeProfile?.id ?? null,
                 lang: i18n.language,
                 payload,

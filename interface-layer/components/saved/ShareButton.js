@@ -11,10 +11,8 @@ import ErrorNote from '../ErrorNote';
 import RaisedButton from '../RaisedButton';
 
 const ShareButton = ({payload, lang}) => {
-    const {t, i18n} = useTranslation();
-    const {submit, error} = useSubmit(() =>
-        Share.share({message: formatShareText(i18n, lang, payload)}),
-    );
+    const {t} = useTranslation();
+    const {submit, error} = useSubmit(() => Share.share({message: formatShareText(lang, payload)}));
 
     // A browser reports a dismissed share sheet as an AbortError.
     const hasFailed = error && error.name !== 'AbortError';

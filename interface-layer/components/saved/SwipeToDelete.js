@@ -5,7 +5,7 @@
 import {useState} from 'react';
 import {Animated, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {useReducedMotion} from '../../providers/ThemeProvider';
+import {useReducedMotion} from '../../providers/MotionProvider';
 import styles from '../../styles/SwipeToDeleteStyles';
 import {COLORS} from '../../utils/constants';
 import LineIcon from '../LineIcon';

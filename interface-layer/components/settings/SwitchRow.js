@@ -5,6 +5,7 @@
 import {Switch} from 'react-native-paper';
 import styles from '../../styles/SwitchRowStyles';
 import {COLORS} from '../../utils/constants';
+import {PAPER_THEME} from '../../utils/paperTheme';
 import Row from '../Row';
 import ScriptText from '../ScriptText';
 
@@ -16,6 +17,7 @@ const SwitchRow = ({label, value, onChange}) => (
         <Switch
             aria-label={label}
             value={value}
+            theme={PAPER_THEME}
             onValueChange={onChange}
             trackColor={{false: COLORS.outline, true: COLORS.goldDark}}
             style={styles.switch}

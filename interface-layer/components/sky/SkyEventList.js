@@ -10,9 +10,6 @@ import Column from '../Column';
 import LineIcon from '../LineIcon';
 import ListRow from '../ListRow';
 
-/** Only these move fast enough for their event times to be accurate to well within an hour. */
-const TIMED_PLANETS = ['sun', 'moon'];
-
 const describeEvent = (t, {type, planet, phase, sign, retrograde}) => {
     switch (type) {
         case 'phase':
@@ -31,6 +28,16 @@ const SkyEventList = ({events}) => {
     const {t} = useTranslation();
     const {formatInstant, formatShortDate} = useDateFormat();
 
+    // The slower a body moves, the less exact its event time is; see docs/calculations.md.
+    const formatEventTime = ({type, planet, at}) => {
+        if (planet === 'sun' || planet === 'moon') {
+            return formatInstant(at);
+        }
+        const date = formatShortDate(getLocalDate(new Date(at)));
+
+        return planet === 'saturn' && type === 'signChange' ? t('sky.around', {date}) : date;
+    };
+
     const renderEvent = event => {
         const {type, planet, at} = event;
         const {icon, title} = describeEvent(t, event);
@@ -40,11 +47,7 @@ const SkyEventList = ({events}) => {
                 key={`${type}/${planet}/${at}`}
                 leading={<LineIcon name={icon} color={PLANET_COLORS[planet]} />}
                 title={title}
-                subtitle={
-                    TIMED_PLANETS.includes(planet)
-                        ? formatInstant(at)
-                        : formatShortDate(getLocalDate(new Date(at)))
-                }
+                subtitle={formatEventTime(event)}
             />
         );
     };

@@ -9,6 +9,7 @@ import {useToday} from '../../providers/ClockProvider';
 import {usePreferences} from '../../providers/PreferencesProvider';
 import {useProfiles} from '../../providers/ProfilesProvider';
 import {buildForecastPayload} from '../../utils/readingPayloads';
+import DeferredContent from '../DeferredContent';
 import RaisedButton from '../RaisedButton';
 import ResultActions from '../saved/ResultActions';
 import SegmentedControl from '../SegmentedControl';
@@ -53,8 +54,10 @@ const ForecastBrowser = () => {
                 onDateChange={newDate => setPeriod({span, date: newDate})}
             />
             <ForecastResult payload={payload} />
-            <ResultActions payload={payload} />
-            <SkyStripCard sign={sign} />
+            <DeferredContent>
+                <ResultActions payload={payload} />
+                <SkyStripCard sign={sign} />
+            </DeferredContent>
         </>
     );
 };

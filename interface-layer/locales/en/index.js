@@ -4,21 +4,21 @@
 
 import calendar from './calendar.json';
 import errors from './errors.json';
-import dayLove from './forecasts/day/love.json';
 import dayCareer from './forecasts/day/career.json';
+import dayHeadline from './forecasts/day/headline.json';
+import dayLove from './forecasts/day/love.json';
 import dayMoney from './forecasts/day/money.json';
 import dayVitality from './forecasts/day/vitality.json';
-import dayHeadline from './forecasts/day/headline.json';
-import weekLove from './forecasts/week/love.json';
-import weekCareer from './forecasts/week/career.json';
-import weekMoney from './forecasts/week/money.json';
-import weekVitality from './forecasts/week/vitality.json';
-import monthLove from './forecasts/month/love.json';
 import monthCareer from './forecasts/month/career.json';
+import monthLove from './forecasts/month/love.json';
 import monthMoney from './forecasts/month/money.json';
 import monthVitality from './forecasts/month/vitality.json';
-import yearLove from './forecasts/year/love.json';
+import weekCareer from './forecasts/week/career.json';
+import weekLove from './forecasts/week/love.json';
+import weekMoney from './forecasts/week/money.json';
+import weekVitality from './forecasts/week/vitality.json';
 import yearCareer from './forecasts/year/career.json';
+import yearLove from './forecasts/year/love.json';
 import yearMoney from './forecasts/year/money.json';
 import yearVitality from './forecasts/year/vitality.json';
 import names from './names.json';
@@ -30,29 +30,38 @@ import traditionalPairings from './readings/traditionalPairings.json';
 import traditionalStars from './readings/traditionalStars.json';
 import screens from './screens.json';
 
+// With inline requires, each getter loads its files on first use instead of at start-up.
 export default {
     ...calendar,
     ...names,
     ...screens,
     errors,
-    readings: {chinese, match, numerology, sky, traditionalPairings, traditionalStars},
+    get readings() {
+        return {chinese, match, numerology, sky, traditionalPairings, traditionalStars};
+    },
     forecasts: {
-        ...dayLove,
-        ...dayCareer,
-        ...dayMoney,
-        ...dayVitality,
-        ...dayHeadline,
-        ...weekLove,
-        ...weekCareer,
-        ...weekMoney,
-        ...weekVitality,
-        ...monthLove,
-        ...monthCareer,
-        ...monthMoney,
-        ...monthVitality,
-        ...yearLove,
-        ...yearCareer,
-        ...yearMoney,
-        ...yearVitality,
+        get day() {
+            return {
+                love: dayLove,
+                career: dayCareer,
+                money: dayMoney,
+                vitality: dayVitality,
+                headline: dayHeadline,
+            };
+        },
+        get week() {
+            return {love: weekLove, career: weekCareer, money: weekMoney, vitality: weekVitality};
+        },
+        get month() {
+            return {
+                love: monthLove,
+                career: monthCareer,
+                money: monthMoney,
+                vitality: monthVitality,
+            };
+        },
+        get year() {
+            return {love: yearLove, career: yearCareer, money: yearMoney, vitality: yearVitality};
+        },
     },
 };

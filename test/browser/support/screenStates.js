@@ -136,7 +136,11 @@ export const SCREEN_STATES = {
         fillField('profile.name', 'Abel'),
         pressButton('common.close'),
     ),
-    'profile-delete': defineState('settings', pressButton('profile.deleteNamed', SAMPLE_PROFILE)),
+    'profile-delete': defineState(
+        'settings',
+        pressButton('profile.editNamed', SAMPLE_PROFILE),
+        pressButton('profile.delete'),
+    ),
     'time-clock': defineState(
         'settings',
         pressButton('profile.add'),
