@@ -1,48 +1,37 @@
 /**
- * @file The app root: the providers around the root navigator. An entry point supplies `services`.
+ * @file The app root: loads the fonts, the stored data and the interface in parallel. An entry
+ * point supplies `services`.
  */
 
 import {useFonts} from 'expo-font';
 import {StatusBar} from 'expo-status-bar';
+import {useEffect, useState} from 'react';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {FONT_FILES} from './interface-layer/assets/fonts';
 import useAppDataLoader from './interface-layer/hooks/useAppDataLoader';
-import RootNavigator from './interface-layer/navigation/RootNavigator';
-import AppDataProvider from './interface-layer/providers/AppDataProvider';
-import ClockProvider from './interface-layer/providers/ClockProvider';
-import MotionProvider from './interface-layer/providers/MotionProvider';
-import NoticeProvider from './interface-layer/providers/NoticeProvider';
-import PreferencesProvider from './interface-layer/providers/PreferencesProvider';
-import ProfilesProvider from './interface-layer/providers/ProfilesProvider';
-import ReadingsProvider from './interface-layer/providers/ReadingsProvider';
-import LaunchErrorPage from './interface-layer/screens/LaunchErrorPage';
 import styles from './interface-layer/styles/AppStyles';
 
 const App = ({services}) => {
+    const [{default: AppContent}, setContentModule] = useState({});
+
+    useEffect(() => {
+        // A web export parses this chunk off the main thread. Phones read it from the same bundle.
+        import('./interface-layer/AppContent').then(setContentModule);
+    }, []);
+
     const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
     const {appData, hasFailed, retry} = useAppDataLoader(services);
-    const canDrawText = areFontsLoaded || Boolean(fontError);
 
     return (
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
             <StatusBar style="light" />
-            {canDrawText && hasFailed && <LaunchErrorPage onRetry={retry} />}
-            {canDrawText && appData && (
-                <AppDataProvider appData={appData}>
-                    <ClockProvider clock={services.clock}>
-                        <MotionProvider>
-                            <NoticeProvider>
-                                <PreferencesProvider>
-                                    <ProfilesProvider>
-                                        <ReadingsProvider>
-                                            <RootNavigator />
-                                        </ReadingsProvider>
-                                    </ProfilesProvider>
-                                </PreferencesProvider>
-                            </NoticeProvider>
-                        </MotionProvider>
-                    </ClockProvider>
-                </AppDataProvider>
+            {AppContent && (areFontsLoaded || fontError) && (
+                <AppContent
+                    clock={services.clock}
+                    appData={appData}
+                    hasFailed={hasFailed}
+                    onRetry={retry}
+                />
             )}
         </SafeAreaProvider>
     );

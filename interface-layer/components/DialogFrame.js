@@ -3,6 +3,7 @@
  * button.
  */
 
+import {createContext, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -15,6 +16,9 @@ import RoundButton from './RoundButton';
 import Row from './Row';
 import ScriptText from './ScriptText';
 
+/** Lets a nested dialog hide its parent dialog from screen readers. */
+const SetParentCoveredContext = createContext(null);
+
 const DialogFrame = ({
     title,
     isFullScreen = false,
@@ -26,6 +30,14 @@ const DialogFrame = ({
     const {t} = useTranslation();
     const insets = useSafeAreaInsets();
     const isMotionReduced = useReducedMotion();
+    const setIsParentCovered = useContext(SetParentCoveredContext);
+    const [isCovered, setIsCovered] = useState(false);
+
+    useEffect(() => {
+        setIsParentCovered?.(true);
+        return () => setIsParentCovered?.(false);
+    }, [setIsParentCovered]);
+
     const closeButton = (
         <RoundButton label={t('common.close')} icon="close" color={COLORS.soft} onPress={onClose} />
     );
@@ -75,8 +87,11 @@ const DialogFrame = ({
             navigationBarTranslucent
             animationType={isMotionReduced ? 'none' : 'fade'}
             aria-label={title}
+            aria-hidden={isCovered}
             onRequestClose={onClose}>
-            {isFullScreen ? renderFullScreen() : renderCard()}
+            <SetParentCoveredContext value={setIsCovered}>
+                {isFullScreen ? renderFullScreen() : renderCard()}
+            </SetParentCoveredContext>
         </Modal>
     );
 };

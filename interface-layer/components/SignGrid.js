@@ -3,7 +3,7 @@
  */
 
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {getSignInfo, SIGN_IDS} from '../../almanac-layer/zodiac/signs';
 import useDateFormat from '../hooks/useDateFormat';
 import styles from '../styles/SignGridStyles';
@@ -14,12 +14,10 @@ import SignDisc from './SignDisc';
 
 /** Any year serves, because a sign's first and last day do not depend on it. */
 const REFERENCE_YEAR = 2001;
-const MIN_CELL_WIDTH = 84;
 
 const SignGrid = ({value, isTraditional = false, onChange}) => {
     const {t} = useTranslation();
     const {formatDayMonth} = useDateFormat();
-    const {fontScale} = useWindowDimensions();
 
     const formatSignDates = sign => {
         const {startMD, endMD} = getSignInfo(sign);
@@ -37,11 +35,7 @@ const SignGrid = ({value, isTraditional = false, onChange}) => {
                     role="radio"
                     aria-checked={sign === value}
                     onPress={() => onChange(sign)}
-                    style={[
-                        styles.cell,
-                        {minWidth: MIN_CELL_WIDTH * fontScale},
-                        sign === value && styles.cellSelected,
-                    ]}>
+                    style={[styles.cell, sign === value && styles.cellSelected]}>
                     <SignDisc sign={sign} size={48} />
                     <ScriptText variant="button" align="center">
                         {t(`${isTraditional ? 'traditionalStars' : 'signs'}.${sign}`)}

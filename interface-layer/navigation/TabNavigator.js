@@ -5,6 +5,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {DarkTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
 import {memo, useEffect} from 'react';
+import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {useAppData} from '../providers/AppDataProvider';
 import ChinesePage from '../screens/ChinesePage';
@@ -18,8 +19,10 @@ import {COLORS} from '../utils/constants';
 import TabBar from './TabBar';
 import TabLayout from './TabLayout';
 
-// Detaches inactive tabs on every platform, so that they take no focus and no layout time.
-enableScreens();
+// Phones detach inactive tabs by default. In a browser they would stay focusable.
+if (Platform.OS === 'web') {
+    enableScreens();
+}
 
 const Tab = createBottomTabNavigator();
 

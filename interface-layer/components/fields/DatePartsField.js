@@ -40,7 +40,7 @@ const DatePartsField = ({value, error, isSubmitted = false, onChange}) => {
     };
 
     const renderNumberField = (part, width) => (
-        <View style={{width: width * Math.max(fontScale, 1)}}>
+        <View testID="number-field" style={{width: width * Math.max(fontScale, 1)}}>
             <ScriptField
                 label={t(`date.${part}`)}
                 value={value[part]}

@@ -26,7 +26,7 @@ const PersonModal = ({title, selection, onChange, onClose}) => {
     const {input, setInput, birthDate = null} = useBirthDateInput(selection.birthDate);
     const {value: label, error: labelError} = catchInputError(() => normalizeLabel(labelText));
     const draft = {...selection, source, label, birthDate};
-    const isIncomplete = isSubmitted && !draft[FIELD_BY_SOURCE[source]];
+    const isIncomplete = isSubmitted && !labelError && !draft[FIELD_BY_SOURCE[source]];
 
     const handleSubmit = changes => {
         const newSelection = {...draft, ...changes};

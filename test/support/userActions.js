@@ -1,0 +1,57 @@
+/**
+ * @file User actions on the rendered app. Each acts on the last match, which is in the topmost
+ * dialog.
+ */
+
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
+import {flushUpdates} from './renderApp';
+
+const pressControl = async (role, name) => {
+    fireEvent.press(screen.getAllByRole(role, {name}).at(-1));
+    await flushUpdates();
+    await flushUpdates();
+};
+
+export const pressButton = name => pressControl('button', name);
+
+export const selectOption = name => pressControl('radio', name);
+
+export const openTab = name => pressControl('tab', name);
+
+export const getField = label => screen.getAllByLabelText(label).at(-1);
+
+export const fillField = (label, text) => fireEvent.changeText(getField(label), text);
+
+export const enterDate = async (day, monthName, year) => {
+    fillField('Day', day);
+    await pressButton(/^Month:/);
+    await selectOption(monthName);
+    fillField('Year', year);
+};
+
+export const setReminderSwitch = async isOn => {
+    fireEvent(screen.getByRole('switch'), 'valueChange', isOn);
+    await flushUpdates();
+    await flushUpdates();
+};
+
+/** Sends what Android's back button sends to the topmost dialog. */
+export const requestDialogClose = () =>
+    act(async () => screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose());
+
+export const skipOnboarding = async () => {
+    await pressButton('Continue');
+    await pressButton('Skip for now');
+};
+
+export const selectMatchSigns = async (signNameA, signNameB) => {
+    await openTab('Match');
+    await pressButton('Person A');
+    await selectOption(signNameA);
+    await pressButton('Person B');
+    await selectOption(signNameB);
+};
+
+export const listAreaTexts = () =>
+    screen.getAllByTestId('area-text').map(({props}) => props.children);
