@@ -15,7 +15,12 @@ const SectionCard = ({icon, title, color = COLORS.gold, aside, children}) => (
             <Row wrap justify="space-between">
                 <Row>
                     {icon && <LineIcon name={icon} color={color} />}
-                    <ScriptText variant="heading" color={color} role="heading" aria-level={2}>
+                    <ScriptText
+                        variant="heading"
+                        color={color}
+                        role="heading"
+                        aria-level={2}
+                        maxFontSizeMultiplier={1.7}>
                         {title}
                     </ScriptText>
                 </Row>

@@ -4,22 +4,29 @@
  */
 
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import styles from '../styles/SignSlotStyles';
 import {COLORS} from '../utils/constants';
 import PressableArea from './PressableArea';
 import ScriptText from './ScriptText';
 import SignDisc from './SignDisc';
 
+/** The window width at which the longest sign name fills a slot at the default font scale. */
+const REFERENCE_WIDTH = 320;
+
 const SignSlot = ({sign, name, caption, onPress}) => {
     const {t} = useTranslation();
+    const {width} = useWindowDimensions();
     const Container = onPress ? PressableArea : View;
 
     return (
         <Container style={styles.slot} onPress={onPress}>
             <SignDisc sign={sign} size={68} />
             {name && (
-                <ScriptText variant="button" align="center" maxFontSizeMultiplier={1.1}>
+                <ScriptText
+                    variant="button"
+                    align="center"
+                    maxFontSizeMultiplier={Math.max(1, width / REFERENCE_WIDTH)}>
                     {name}
                 </ScriptText>
             )}

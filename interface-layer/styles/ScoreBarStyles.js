@@ -7,7 +7,7 @@ import {COLORS} from '../utils/constants';
 
 export default StyleSheet.create({
     container: {paddingBottom: 4},
-    score: {flexShrink: 0},
+
     track: {backgroundColor: COLORS.ink, borderRadius: 7},
     fill: {borderRadius: 7, height: 14},
 });

@@ -18,7 +18,7 @@ export const PAPER_THEME = {
             fontFamily: FONTS.ethiopicBody,
             fontSize: 16,
             fontWeight: 'normal',
-            lineHeight: 24,
+            lineHeight: 28,
         },
     }),
     colors: {

@@ -17,11 +17,9 @@ const ScoreBar = ({label, score, color}) => {
             role="img"
             aria-label={t('match.scoreValue', {label, score})}
             style={styles.container}>
-            <Row justify="space-between">
+            <Row wrap gap={0} justify="space-between">
                 <ScriptText variant="caption">{label}</ScriptText>
-                <ScriptText variant="heading" style={styles.score}>
-                    {score}
-                </ScriptText>
+                <ScriptText variant="heading">{score}</ScriptText>
             </Row>
             <View style={styles.track}>
                 <View style={[styles.fill, {width: `${score}%`, backgroundColor: color}]} />

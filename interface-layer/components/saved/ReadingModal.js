@@ -28,7 +28,11 @@ const ReadingModal = ({reading, onDelete, onClose}) => {
             <SectionCard>
                 <Row gap={0}>
                     <Column fill>
-                        <ScriptText variant="heading" role="heading" aria-level={2}>
+                        <ScriptText
+                            variant="heading"
+                            role="heading"
+                            aria-level={2}
+                            maxFontSizeMultiplier={1.5}>
                             {reading.label}
                         </ScriptText>
                     </Column>

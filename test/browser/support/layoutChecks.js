@@ -77,7 +77,10 @@ export const findSmallTargets = page =>
             const {width, height} = control.getBoundingClientRect();
             const isInRowOfSeven = control.matches('[role="tab"], [role="radio"][aria-label]');
 
-            return width > 0 && (height < 44 || (width < 44 && !isInRowOfSeven));
+            // Paper's icon buttons have 6 px of hitSlop on each side, which only phones apply.
+            const minSize = control.matches('[data-testid$="-month"]') ? 44 - 12 : 44;
+
+            return width > 0 && (height < minSize || (width < minSize && !isInRowOfSeven));
         };
 
         return [
