@@ -21,6 +21,7 @@ const SavedPage = ({navigation}) => {
     const {listReadingKeys} = useReadings();
     const {data: keys, error, retry} = useReadingQuery(listReadingKeys);
     const [kind, setKind] = useState('all');
+    const hasReadings = keys?.length > 0;
     const visibleKeys = keys?.filter(key => kind === 'all' || getReadingKind(key) === kind);
 
     const renderEmptyState = () => {
@@ -54,7 +55,7 @@ const SavedPage = ({navigation}) => {
         );
     };
 
-    const filter = keys?.length > 0 && (
+    const filter = hasReadings && (
         <SegmentedControl
             label={t('saved.filter')}
             options={['all', ...READING_KINDS]}
@@ -66,7 +67,10 @@ const SavedPage = ({navigation}) => {
     );
 
     return (
-        <TabPageFrame title={t('tabs.saved')} subtitle={t('saved.subtitle')} isScrollable={false}>
+        <TabPageFrame
+            title={t('tabs.saved')}
+            subtitle={hasReadings && t('saved.subtitle')}
+            isScrollable={false}>
             <GestureHandlerRootView>
                 <FlatList
                     data={visibleKeys}

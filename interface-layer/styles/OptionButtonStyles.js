@@ -14,7 +14,7 @@ export default StyleSheet.create({
         maxWidth: '100%',
         minHeight: SIZES.touchTarget,
         minWidth: SIZES.touchTarget,
-        paddingHorizontal: 6,
+        paddingHorizontal: 3,
         paddingVertical: SIZES.buttonEdge,
     },
     pressed: {backgroundColor: COLORS.cardPressed},
