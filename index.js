@@ -4,7 +4,7 @@
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {registerRootComponent} from 'expo';
-import {Platform} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import App from './App';
 import {
     createHostedMoonPhaseSource,
@@ -12,6 +12,7 @@ import {
 } from './service-layer/device/hostedMoonPhaseSource';
 import {notificationScheduler} from './service-layer/device/notificationScheduler';
 import {systemClock} from './service-layer/device/systemClock';
+import {reloadOnTimeZoneChange} from './service-layer/device/timeZoneReload';
 import {unsupportedScheduler} from './service-layer/device/unsupportedScheduler';
 
 const isBrowser = Platform.OS === 'web';
@@ -26,6 +27,10 @@ const services = {
     storage: AsyncStorage,
     clock: systemClock,
 };
+
+if (!isBrowser) {
+    reloadOnTimeZoneChange(AppState);
+}
 
 const ProductionApp = () => <App services={services} />;
 

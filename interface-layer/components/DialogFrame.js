@@ -5,11 +5,12 @@
 
 import {createContext, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../providers/MotionProvider';
 import styles from '../styles/DialogFrameStyles';
-import {COLORS} from '../utils/constants';
+import {COLORS, SIZES} from '../utils/constants';
+import DialogScroll from './DialogScroll';
 import KeyboardSafeScroll from './KeyboardSafeScroll';
 import PageFrame from './PageFrame';
 import RoundButton from './RoundButton';
@@ -23,6 +24,7 @@ const DialogFrame = ({
     title,
     isFullScreen = false,
     isScrollable = true,
+    maxWidth = SIZES.dialogWidth,
     actions,
     onClose,
     children,
@@ -43,9 +45,11 @@ const DialogFrame = ({
     );
 
     const renderFullScreen = () => (
-        <PageFrame title={title} rightButton={closeButton}>
-            <KeyboardSafeScroll bottomInset={insets.bottom}>{children}</KeyboardSafeScroll>
-        </PageFrame>
+        <View style={styles.fullScreen} collapsable={false} onAccessibilityEscape={onClose}>
+            <PageFrame title={title} rightButton={closeButton}>
+                <KeyboardSafeScroll bottomInset={insets.bottom}>{children}</KeyboardSafeScroll>
+            </PageFrame>
+        </View>
     );
 
     const renderCard = () => (
@@ -56,20 +60,14 @@ const DialogFrame = ({
                     onStartShouldSetResponder={() => true}
                     onResponderRelease={onClose}
                 />
-                <View style={styles.card} onAccessibilityEscape={onClose}>
+                <View style={[styles.card, {maxWidth}]} onAccessibilityEscape={onClose}>
                     <Row justify="space-between" style={styles.header}>
                         <ScriptText variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
                             {title}
                         </ScriptText>
                         {closeButton}
                     </Row>
-                    {isScrollable ? (
-                        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-                            <View style={styles.content}>{children}</View>
-                        </ScrollView>
-                    ) : (
-                        children
-                    )}
+                    {isScrollable ? <DialogScroll>{children}</DialogScroll> : children}
                     {actions && (
                         <Row wrap style={styles.actions}>
                             {actions}

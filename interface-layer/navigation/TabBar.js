@@ -3,7 +3,7 @@
  */
 
 import {useTranslation} from 'react-i18next';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Platform, Pressable, useWindowDimensions, View} from 'react-native';
 import LineIcon from '../components/LineIcon';
 import ScriptText from '../components/ScriptText';
 import styles from '../styles/TabBarStyles';
@@ -19,6 +19,9 @@ const TAB_ICONS = {
     settings: 'sliders',
 };
 
+/** VoiceOver has no trait for the tab role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** The window width at which all seven full labels fit at the default font scale. */
 const FULL_LABELS_WIDTH = 360;
 
@@ -26,7 +29,7 @@ const TabBar = ({state, navigation, insets}) => {
     const {t} = useTranslation();
     const {width} = useWindowDimensions();
 
-    const renderTab = ({key, name}, index) => {
+    const renderTab = ({key, name, params}, index) => {
         const isActive = index === state.index;
         const isShortened = name === 'numerology' && width < FULL_LABELS_WIDTH;
         const label = t(isShortened ? 'tabs.numerologyShort' : `tabs.${name}`);
@@ -34,11 +37,11 @@ const TabBar = ({state, navigation, insets}) => {
         return (
             <Pressable
                 key={key}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={isActive}
                 accessibilityShowsLargeContentViewer
                 accessibilityLargeContentTitle={label}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => navigation.navigate(name, params)}
                 style={({pressed}) => [styles.tab, pressed && styles.tabPressed]}>
                 <View style={[styles.disc, isActive && styles.discActive]}>
                     <LineIcon
@@ -59,7 +62,7 @@ const TabBar = ({state, navigation, insets}) => {
 
     return (
         <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
-            <View role="tablist" style={styles.tabs}>
+            <View role="tablist" testID="tab-bar" style={styles.tabs}>
                 {state.routes.map(renderTab)}
             </View>
         </View>

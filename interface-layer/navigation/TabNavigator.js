@@ -37,10 +37,12 @@ const TabNavigator = () => {
     const {reminderService} = useAppData();
 
     useEffect(() => {
-        // A reset remounts the tabs, which also closes dialogs and ends browsing on Today.
-        const openToday = () => navigationRef.resetRoot({routes: [{name: 'today'}]});
+        let reminderTapCount = 0;
 
-        return reminderService.subscribeToOpen(openToday);
+        return reminderService.subscribeToOpen(() => {
+            reminderTapCount += 1;
+            navigationRef.navigate('today', {reminderTapCount});
+        });
     }, [navigationRef, reminderService]);
 
     return (

@@ -78,6 +78,8 @@ const SavedPage = ({navigation}) => {
                     renderItem={({item}) => <ReadingListItem readingKey={item} />}
                     initialNumToRender={8}
                     windowSize={5}
+                    // Clipping a row on Android would dismiss the dialog that it holds.
+                    removeClippedSubviews={false}
                     keyboardShouldPersistTaps="handled"
                     ListHeaderComponent={filter || null}
                     ListEmptyComponent={renderEmptyState()}

@@ -13,12 +13,15 @@ import {useToday} from '../providers/ClockProvider';
 import {usePreferences} from '../providers/PreferencesProvider';
 import {useProfiles} from '../providers/ProfilesProvider';
 
-const TodayPage = () => {
+const TodayPage = ({route}) => {
     const {t} = useTranslation();
     const {formatShortDate, secondaryCalendar} = useDateFormat();
     const today = useToday();
     const {activeProfileKey, ownSign} = useProfiles();
     const {updateSettings} = usePreferences();
+
+    // A new day, a reminder tap or another profile returns to the user's own forecast for today.
+    const forecastKey = `${today}/${route.params?.reminderTapCount}/${activeProfileKey}`;
 
     return (
         <TabPageFrame
@@ -26,7 +29,7 @@ const TodayPage = () => {
             subtitle={`${formatShortDate(today)} · ${formatShortDate(today, secondaryCalendar)}`}>
             <StorageWarningCard />
             {ownSign ? (
-                <ForecastBrowser key={today + activeProfileKey} />
+                <ForecastBrowser key={forecastKey} />
             ) : (
                 <MascotMessage
                     title={t('today.pickTitle')}

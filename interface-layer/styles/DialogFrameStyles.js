@@ -15,12 +15,11 @@ export default StyleSheet.create({
         borderRadius: SIZES.dialogRadius,
         borderWidth: 1,
         flexShrink: 1,
-        maxWidth: SIZES.dialogWidth,
         overflow: 'hidden',
         width: '100%',
     },
     header: {paddingLeft: SIZES.padding, paddingRight: 6, paddingVertical: 6},
-    content: {gap: SIZES.gap, paddingBottom: SIZES.padding, paddingHorizontal: SIZES.padding},
+    fullScreen: {flex: 1},
     actions: {
         borderTopColor: COLORS.line,
         borderTopWidth: 1,

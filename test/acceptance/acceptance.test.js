@@ -12,6 +12,7 @@ import {
     enterDate,
     fillField,
     listAreaTexts,
+    listTabs,
     openTab,
     pressButton,
     selectMatchSigns,
@@ -131,7 +132,7 @@ test('10. switching to Amharic changes the tabs and the forecast', async () => {
     await selectOption('አማርኛ');
     await openTab('ዛሬ');
 
-    expect(screen.getAllByRole('tab', {name: /^[\u1200-\u137F]+$/})).toHaveLength(7);
+    expect(listTabs(/^[\u1200-\u137F]+$/)).toHaveLength(7);
     expect(listAreaTexts().filter(hasEthiopic)).toHaveLength(4);
 });
 

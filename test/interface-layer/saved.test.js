@@ -8,6 +8,7 @@ import {flushUpdates, listStoredRecords, renderApp, renderWithSamples} from '../
 import {swipeReading} from '../support/swipeReading';
 import {
     fillField,
+    listTabs,
     openTab,
     pressButton,
     selectOption,
@@ -135,7 +136,7 @@ test('the empty state links to Today', async () => {
     await openTab('Saved');
     await pressButton('Go to Today');
 
-    expect(screen.getByRole('tab', {name: 'Today'})).toBeSelected();
+    expect(listTabs('Today')[0]).toBeSelected();
 });
 
 describe('sharing', () => {

@@ -3,21 +3,24 @@
  * dialog.
  */
 
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {flushUpdates} from './renderApp';
 
-const pressControl = async (role, name) => {
-    fireEvent.press(screen.getAllByRole(role, {name}).at(-1));
+const pressElement = async element => {
+    fireEvent.press(element);
     await flushUpdates();
     await flushUpdates();
 };
 
-export const pressButton = name => pressControl('button', name);
+export const pressButton = name => pressElement(screen.getAllByRole('button', {name}).at(-1));
 
-export const selectOption = name => pressControl('radio', name);
+export const selectOption = name => pressElement(screen.getAllByRole('radio', {name}).at(-1));
 
-export const openTab = name => pressControl('tab', name);
+export const listTabs = name =>
+    within(screen.getByTestId('tab-bar')).getAllByRole(/tab|button/, {name});
+
+export const openTab = name => pressElement(listTabs(name)[0]);
 
 export const getField = label => screen.getAllByLabelText(label).at(-1);
 

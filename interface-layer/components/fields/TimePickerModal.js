@@ -4,12 +4,13 @@
 
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {TimePicker} from 'react-native-paper-dates';
 import {joinTime, splitTime} from '../../../almanac-layer/calendar/ethiopianClock';
 import useDateFormat from '../../hooks/useDateFormat';
 import usePickerLocale from '../../hooks/usePickerLocale';
-import {COLORS} from '../../utils/constants';
+import {COLORS, SIZES} from '../../utils/constants';
 import {PAPER_THEME} from '../../utils/paperTheme';
 import DialogActions from '../DialogActions';
 import DialogFrame from '../DialogFrame';
@@ -19,6 +20,8 @@ import RoundButton from '../RoundButton';
 const TimePickerModal = ({initialTime, onChange, onClose}) => {
     const {t} = useTranslation();
     const {formatEthiopianTime} = useDateFormat();
+    const {width, height} = useWindowDimensions();
+    const isLandscape = width > height;
     const locale = usePickerLocale();
     const [time, setTime] = useState(initialTime);
     const [focusedPart, setFocusedPart] = useState('hours');
@@ -53,7 +56,11 @@ const TimePickerModal = ({initialTime, onChange, onClose}) => {
     );
 
     return (
-        <DialogFrame title={t('time.choose')} actions={actions} onClose={onClose}>
+        <DialogFrame
+            title={t('time.choose')}
+            actions={actions}
+            maxWidth={isLandscape ? SIZES.columnWidth : SIZES.dialogWidth}
+            onClose={onClose}>
             <Note icon="clock" color={COLORS.mint}>
                 {t('time.echo', {time: formatEthiopianTime(time)})}
             </Note>

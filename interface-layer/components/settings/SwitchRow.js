@@ -15,7 +15,7 @@ const SwitchRow = ({label, value, onChange}) => (
             {label}
         </ScriptText>
         <Switch
-            aria-label={label}
+            accessibilityLabel={label}
             value={value}
             theme={PAPER_THEME}
             onValueChange={onChange}
