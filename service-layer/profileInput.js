@@ -26,7 +26,7 @@ const parseSecondName = (secondName, name) => {
 };
 
 /** Returns the profile's name in the script that `displayName` does not use, or null. */
-export const getSecondName = ({displayName, nameLatin, nameGeez}) =>
+const getSecondName = ({displayName, nameLatin, nameGeez}) =>
     displayName === nameGeez ? nameLatin : nameGeez;
 
 /** Returns the form input for `profile`, or an empty input if `profile` is null. */

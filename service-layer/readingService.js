@@ -7,7 +7,7 @@ import {InputError} from '../almanac-layer/InputError';
 import {normalizeLabel} from '../almanac-layer/text/nameText';
 import {KIND_BY_PAYLOAD_TYPE, ReadingSchema} from './storage/recordSchemas';
 
-export const MAX_READING_COUNT = 1000;
+const MAX_READING_COUNT = 1000;
 export const READING_KINDS = [...new Set(Object.values(KIND_BY_PAYLOAD_TYPE))];
 
 const KEY_PREFIX = 'reading:';

@@ -4,8 +4,8 @@
 
 import {InputError} from '../InputError';
 
-export const MAX_NAME_LENGTH = 80;
-export const MAX_LABEL_LENGTH = 60;
+const MAX_NAME_LENGTH = 80;
+const MAX_LABEL_LENGTH = 60;
 
 /** A character decomposes into at most four code points, each of at most two UTF-16 code units. */
 const MAX_CODE_UNITS_PER_CHARACTER = 8;

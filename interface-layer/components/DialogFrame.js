@@ -5,7 +5,7 @@
 
 import {createContext, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../providers/MotionProvider';
 import styles from '../styles/DialogFrameStyles';
@@ -17,7 +17,7 @@ import RoundButton from './RoundButton';
 import Row from './Row';
 import ScriptText from './ScriptText';
 
-/** Lets a nested dialog hide its parent dialog from screen readers. */
+/** Lets a nested dialog hide its parent from a browser's screen reader. Phones do so natively. */
 const SetParentCoveredContext = createContext(null);
 
 const DialogFrame = ({
@@ -85,7 +85,7 @@ const DialogFrame = ({
             navigationBarTranslucent
             animationType={isMotionReduced ? 'none' : 'fade'}
             aria-label={title}
-            aria-hidden={isCovered}
+            aria-hidden={Platform.OS === 'web' && isCovered}
             onRequestClose={onClose}>
             <SetParentCoveredContext value={setIsCovered}>
                 {isFullScreen ? renderFullScreen() : renderCard()}

@@ -11,6 +11,7 @@ import {swipeReading} from '../support/swipeReading';
 import {
     enterDate,
     fillField,
+    isReminderSwitchOn,
     listAreaTexts,
     listTabs,
     openTab,
@@ -142,7 +143,7 @@ test('11. a denied permission leaves the reminder off and explains why', async (
     });
     await setReminderSwitch(true);
 
-    expect(screen.getByRole('switch')).not.toBeChecked();
+    expect(isReminderSwitchOn()).toBe(false);
     expect(screen.getByRole('alert')).toHaveTextContent(/not allowed to send notifications/);
 });
 

@@ -6,6 +6,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {flushUpdates, renderApp, renderWithSamples, returnToForeground} from '../support/renderApp';
 import {
+    isReminderSwitchOn,
     openTab,
     pressButton,
     selectOption,
@@ -100,7 +101,7 @@ describe('after the permission is withdrawn', () => {
     });
 
     test('the toggle is off and nothing is pending', () => {
-        expect(screen.getByRole('switch')).not.toBeChecked();
+        expect(isReminderSwitchOn()).toBe(false);
         expect(reminderScheduler.pendingReminders).toEqual([]);
     });
 

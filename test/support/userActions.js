@@ -4,7 +4,7 @@
  */
 
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
-import {Modal} from 'react-native';
+import {Modal, Switch} from 'react-native';
 import {flushUpdates} from './renderApp';
 
 const pressElement = async element => {
@@ -33,8 +33,13 @@ export const enterDate = async (day, monthName, year) => {
     fillField('Year', year);
 };
 
+/** Testing Library does not recognise Android's native switch, so it is found by type. */
+const getReminderSwitch = () => screen.UNSAFE_getByType(Switch);
+
+export const isReminderSwitchOn = () => getReminderSwitch().props.value;
+
 export const setReminderSwitch = async isOn => {
-    fireEvent(screen.getByRole('switch'), 'valueChange', isOn);
+    fireEvent(getReminderSwitch(), 'valueChange', isOn);
     await flushUpdates();
     await flushUpdates();
 };

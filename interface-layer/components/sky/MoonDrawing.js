@@ -10,7 +10,7 @@ import {COLORS} from '../../utils/constants';
 const RADIUS = 48;
 
 /** The lit limb is a semicircle, and the terminator is half an ellipse. */
-export const buildLitPath = (fraction, isWaxing) => {
+const buildLitPath = (fraction, isWaxing) => {
     const terminatorRadius = RADIUS * Math.abs(1 - 2 * fraction);
     const isGibbous = fraction > 0.5;
     const limbSweep = isWaxing ? 1 : 0;
