@@ -5,7 +5,7 @@
 import {catchInputError, InputError} from '../InputError';
 import {isSupportedDate, joinDate, MAX_DATE, MIN_DATE, splitDate} from './civilDate';
 import {ETHIOPIAN_MONTH_COUNT, toEthiopian, toGregorian} from './ethiopianCalendar';
-import {parseGeezNumeral} from './geezNumerals';
+import {parseNumberField} from './numberInput';
 
 export const CALENDARS = {
     gregorian: {monthCount: 12, getParts: splitDate, getDate: joinDate, other: 'ethiopian'},
@@ -25,20 +25,6 @@ export const createDateInput = (calendar, date) => {
     const {year, month, day} = CALENDARS[calendar].getParts(date);
 
     return {calendar, day: String(day), month, year: String(year)};
-};
-
-const parseNumberField = (text, field) => {
-    const compactText = text.normalize('NFKC').replace(/\s/g, '');
-
-    if (compactText === '') {
-        throw new InputError(`${field}Missing`);
-    }
-    const number = /^\d+$/.test(compactText) ? Number(compactText) : parseGeezNumeral(compactText);
-
-    if (Number.isNaN(number)) {
-        throw new InputError(`${field}Invalid`);
-    }
-    return number;
 };
 
 /** Returns the Gregorian date of `input`. Throws an InputError that names the cause. */
@@ -80,6 +66,12 @@ export const parseBirthDateInput = (input, today) => {
     }
     return date;
 };
+
+/** Returns the date of `input`, else the first day of its typed month or year, else undefined. */
+export const estimateDate = input =>
+    [input, {...input, day: '1', month: input.month ?? 1}]
+        .map(candidate => catchInputError(() => parseDateInput(candidate)).value)
+        .find(Boolean);
 
 /** Returns the Ethiopian year in `text`. Throws InputError outside MIN_DATE to `maxDate`. */
 export const parseEthiopianYear = (text, maxDate) => {

@@ -26,7 +26,7 @@ const FormModal = ({title, submitLabel, isDirty, error, prompt, onSubmit, onClos
     };
     const submitActions = {
         confirmLabel: submitLabel ?? t('common.save'),
-        onCancel: onClose,
+        onCancel: isDirty ? discard.open : onClose,
         onConfirm: onSubmit,
     };
     const {message, ...buttonProps} = discard.isOpen ? discardPrompt : prompt || submitActions;

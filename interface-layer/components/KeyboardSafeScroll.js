@@ -6,8 +6,9 @@ import {ScrollView, View} from 'react-native';
 import styles from '../styles/KeyboardSafeScrollStyles';
 
 /** iOS insets the scroll view itself. On Android, the enclosing PageFrame shrinks it. */
-const KeyboardSafeScroll = ({bottomInset = 0, isCentered = false, children}) => (
+const KeyboardSafeScroll = ({ref, bottomInset = 0, isCentered = false, children}) => (
     <ScrollView
+        ref={ref}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

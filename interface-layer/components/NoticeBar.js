@@ -15,9 +15,6 @@ import Row from './Row';
 import ScriptText from './ScriptText';
 import TextButton from './TextButton';
 
-const CONFIRMATION_DURATION_MS = 7000;
-const ERROR_DURATION_MS = 12000;
-
 const NoticeBar = ({bottomInset = 0}) => {
     const {t} = useTranslation();
     const formatError = useErrorFormat();
@@ -39,9 +36,8 @@ const NoticeBar = ({bottomInset = 0}) => {
 
     return (
         <Snackbar
-            key={notice.id}
             visible
-            duration={notice.error ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS}
+            duration={Infinity}
             elevation={0}
             theme={{...PAPER_THEME, animation: {scale: isMotionReduced ? 0 : 1}}}
             wrapperStyle={[styles.wrapper, {paddingBottom: bottomInset}]}

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import useDisclosure from '../hooks/useDisclosure';
 import {getOtherLanguage} from '../locales/i18n';
 import styles from '../styles/SignHeaderStyles';
-import {SIZES} from '../utils/constants';
+import {COLORS, SIZES} from '../utils/constants';
 import Column from './Column';
 import Row from './Row';
 import ScriptText from './ScriptText';
@@ -14,7 +14,7 @@ import SignDisc from './SignDisc';
 import SignPickerModal from './SignPickerModal';
 import TextButton from './TextButton';
 
-const SignHeader = ({sign, isTraditional = false, onChange}) => {
+const SignHeader = ({sign, personName, isTraditional = false, onChange}) => {
     const {t, i18n} = useTranslation();
     const picker = useDisclosure();
     const title = t(`${isTraditional ? 'traditionalStars' : 'signs'}.${sign}`);
@@ -28,6 +28,11 @@ const SignHeader = ({sign, isTraditional = false, onChange}) => {
             <SignDisc sign={sign} size={72} />
             <Row wrap gap={0} justify="space-between" style={styles.details}>
                 <Column style={styles.names}>
+                    {personName && (
+                        <ScriptText variant="footnote" color={COLORS.soft}>
+                            {personName}
+                        </ScriptText>
+                    )}
                     <ScriptText
                         variant="display"
                         role="heading"

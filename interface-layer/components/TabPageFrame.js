@@ -2,7 +2,8 @@
  * @file The frame of a tab: a page with the language and profile buttons and the notice bar.
  */
 
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
 import KeyboardSafeScroll from './KeyboardSafeScroll';
 import LanguageButton from './LanguageButton';
 import NoticeBar from './NoticeBar';
@@ -11,15 +12,28 @@ import ProfileButton from './profiles/ProfileButton';
 
 const FocusedNoticeBar = () => useIsFocused() && <NoticeBar />;
 
-const TabPageFrame = ({title, subtitle, isScrollable = true, children}) => (
-    <PageFrame
-        title={title}
-        subtitle={subtitle}
-        leftButton={<LanguageButton />}
-        rightButton={<ProfileButton />}>
-        {isScrollable ? <KeyboardSafeScroll>{children}</KeyboardSafeScroll> : children}
-        <FocusedNoticeBar />
-    </PageFrame>
-);
+/** A new `contentKey` resets the content's state and scroll offset. */
+const TabPageFrame = ({title, subtitle, contentKey, isScrollable = true, children}) => {
+    const scrollRef = useRef(null);
+
+    useScrollToTop(scrollRef);
+
+    return (
+        <PageFrame
+            title={title}
+            subtitle={subtitle}
+            leftButton={<LanguageButton />}
+            rightButton={<ProfileButton />}>
+            {isScrollable ? (
+                <KeyboardSafeScroll key={contentKey} ref={scrollRef}>
+                    {children}
+                </KeyboardSafeScroll>
+            ) : (
+                children
+            )}
+            <FocusedNoticeBar />
+        </PageFrame>
+    );
+};
 
 export default TabPageFrame;

@@ -8,7 +8,7 @@ import {catchInputError} from '../../almanac-layer/InputError';
 import {useToday} from '../providers/ClockProvider';
 import useDateFormat from './useDateFormat';
 
-/** Returns `{input, setInput, birthDate}`, where `birthDate` is undefined while invalid. */
+/** The returned `birthDate` is undefined while `input` is invalid. */
 const useBirthDateInput = initialDate => {
     const {primaryCalendar} = useDateFormat();
     const today = useToday();
@@ -18,6 +18,7 @@ const useBirthDateInput = initialDate => {
     return {
         input,
         setInput,
+        isDateEdited: editedInput !== null,
         birthDate: catchInputError(() => parseBirthDateInput(input, today)).value,
     };
 };

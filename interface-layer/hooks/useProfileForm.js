@@ -18,17 +18,18 @@ const useProfileForm = (profile, onSaved) => {
     const [isSubmitted, setIsSubmitted] = useState(false);
     const input = {...createProfileInput(profile, primaryCalendar), ...changes};
     const errors = validateProfileInput(input, today);
+    const invalidField = Object.keys(errors).find(field => errors[field]);
 
     const {submit, error: submitError} = useSubmit(async () => {
         setIsSubmitted(true);
-        if (Object.values(errors).some(Boolean)) {
-            throw new InputError('formInvalid');
+        if (invalidField) {
+            throw new InputError('formInvalid', {context: invalidField});
         }
         await onSaved(await saveProfile(profile?.id, input));
     });
 
     const isSubmitErrorResolved =
-        submitError?.code === 'formInvalid' && !Object.values(errors).some(Boolean);
+        submitError?.code === 'formInvalid' && submitError.params.context !== invalidField;
 
     return {
         input,

@@ -1,5 +1,5 @@
 /**
- * @file Provides a function that deletes a reading and offers to undo it.
+ * @file Provides a function that deletes a reading. One undo restores a whole run of deletions.
  */
 
 import {getReadingKey} from '../../service-layer/readingService';
@@ -8,25 +8,35 @@ import {useReadings} from '../providers/ReadingsProvider';
 
 const useUndoableDelete = () => {
     const {deleteReading, restoreReading} = useReadings();
-    const {showNotice} = useNotices();
+    const {showNotice, updateNotice} = useNotices();
 
-    const undoDelete = reading =>
-        restoreReading(reading).catch(error =>
-            showNotice({error, actionKey: 'common.retry', onAction: () => undoDelete(reading)}),
+    const undoDeletes = deletedReadings =>
+        Promise.all(deletedReadings.map(reading => restoreReading(reading))).catch(error =>
+            showNotice({
+                error,
+                deletedReadings,
+                actionKey: 'common.retry',
+                onAction: () => undoDeletes(deletedReadings),
+            }),
         );
 
-    return async reading => {
-        try {
-            await deleteReading(getReadingKey(reading));
-            showNotice({
-                messageKey: 'saved.deleted',
+    const offerUndo = reading =>
+        updateNotice(currentNotice => {
+            const deletedReadings = [...(currentNotice?.deletedReadings ?? []), reading];
+
+            return {
+                deletedReadings,
+                messageKey: deletedReadings.length > 1 ? 'saved.deletedSeveral' : 'saved.deleted',
                 actionKey: 'saved.undo',
-                onAction: () => undoDelete(reading),
-            });
-        } catch (error) {
-            showNotice({error});
-        }
-    };
+                onAction: () => undoDeletes(deletedReadings),
+            };
+        });
+
+    return reading =>
+        deleteReading(getReadingKey(reading)).then(
+            () => offerUndo(reading),
+            error => showNotice({error}),
+        );
 };
 
 export default useUndoableDelete;

@@ -34,6 +34,11 @@ const TabBar = ({state, navigation, insets}) => {
         const isShortened = name === 'numerology' && width < FULL_LABELS_WIDTH;
         const label = t(isShortened ? 'tabs.numerologyShort' : `tabs.${name}`);
 
+        const handlePress = () => {
+            navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+            navigation.navigate(name, params);
+        };
+
         return (
             <Pressable
                 key={key}
@@ -41,7 +46,7 @@ const TabBar = ({state, navigation, insets}) => {
                 aria-selected={isActive}
                 accessibilityShowsLargeContentViewer
                 accessibilityLargeContentTitle={label}
-                onPress={() => navigation.navigate(name, params)}
+                onPress={handlePress}
                 style={({pressed}) => [styles.tab, pressed && styles.tabPressed]}>
                 <View style={[styles.disc, isActive && styles.discActive]}>
                     <LineIcon

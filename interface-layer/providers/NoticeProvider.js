@@ -1,8 +1,11 @@
 /**
- * @file Holds the one transient notice that NoticeBar shows.
+ * @file Holds the one transient notice that NoticeBar shows, and removes it after a timeout.
  */
 
-import {createContext, useContext, useMemo, useState} from 'react';
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+
+const CONFIRMATION_DURATION_MS = 7000;
+const ERROR_DURATION_MS = 12000;
 
 const NoticeContext = createContext(null);
 const NoticeActionsContext = createContext(null);
@@ -11,18 +14,30 @@ export const useCurrentNotice = () => useContext(NoticeContext);
 
 export const useNotices = () => useContext(NoticeActionsContext);
 
+/** A notice has `messageKey` or `error`, and optionally `actionKey` and `onAction`. */
 const NoticeProvider = ({children}) => {
     const [notice, setNotice] = useState(null);
 
     const actions = useMemo(
         () => ({
-            /** `content` has `messageKey` or `error`, and optionally `actionKey` and `onAction`. */
-            showNotice: content =>
-                setNotice(previous => ({...content, id: (previous?.id ?? 0) + 1})),
+            showNotice: newNotice => setNotice(newNotice),
+            updateNotice: buildFromCurrent => setNotice(buildFromCurrent),
             dismissNotice: () => setNotice(null),
         }),
         [],
     );
+
+    useEffect(() => {
+        if (!notice) {
+            return;
+        }
+        const timer = setTimeout(
+            actions.dismissNotice,
+            notice.error ? ERROR_DURATION_MS : CONFIRMATION_DURATION_MS,
+        );
+
+        return () => clearTimeout(timer);
+    }, [actions, notice]);
 
     return (
         <NoticeActionsContext value={actions}>

@@ -12,8 +12,11 @@ const ChinesePage = () => {
     const {activeProfile, activeProfileKey} = useProfiles();
 
     return (
-        <TabPageFrame title={t('chinese.title')} subtitle={t('chinese.subtitle')}>
-            <ChineseCalculator key={activeProfileKey} profile={activeProfile} />
+        <TabPageFrame
+            contentKey={activeProfileKey}
+            title={t('chinese.title')}
+            subtitle={t('chinese.subtitle')}>
+            <ChineseCalculator profile={activeProfile} />
         </TabPageFrame>
     );
 };

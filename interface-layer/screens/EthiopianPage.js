@@ -28,6 +28,7 @@ const EthiopianPage = () => {
 
     return (
         <TabPageFrame
+            contentKey={activeProfileKey}
             title={t('ethiopian.title')}
             subtitle={
                 formatWeekday(today) +
@@ -35,7 +36,6 @@ const EthiopianPage = () => {
                 formatLongDate(today, 'ethiopian')
             }>
             <SectionSwitcher
-                key={activeProfileKey}
                 label={t('ethiopian.title')}
                 sections={SECTIONS}
                 getSectionLabel={id => t(`ethiopian.sections.${id}`)}

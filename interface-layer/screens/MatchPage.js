@@ -12,8 +12,11 @@ const MatchPage = () => {
     const {activeProfileKey} = useProfiles();
 
     return (
-        <TabPageFrame title={t('tabs.match')} subtitle={t('match.subtitle')}>
-            <MatchCalculator key={activeProfileKey} />
+        <TabPageFrame
+            contentKey={activeProfileKey}
+            title={t('tabs.match')}
+            subtitle={t('match.subtitle')}>
+            <MatchCalculator />
         </TabPageFrame>
     );
 };

@@ -12,8 +12,11 @@ const NumerologyPage = () => {
     const {activeProfile, activeProfileKey} = useProfiles();
 
     return (
-        <TabPageFrame title={t('numerology.title')} subtitle={t('numerology.subtitle')}>
-            <NumerologyCalculator key={activeProfileKey} profile={activeProfile} />
+        <TabPageFrame
+            contentKey={activeProfileKey}
+            title={t('numerology.title')}
+            subtitle={t('numerology.subtitle')}>
+            <NumerologyCalculator profile={activeProfile} />
         </TabPageFrame>
     );
 };

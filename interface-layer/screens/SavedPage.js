@@ -2,7 +2,6 @@
  * @file The Saved tab: stored readings, newest first, filtered by kind.
  */
 
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -16,11 +15,11 @@ import useReadingQuery from '../hooks/useReadingQuery';
 import {useReadings} from '../providers/ReadingsProvider';
 import styles from '../styles/SavedPageStyles';
 
-const SavedPage = ({navigation}) => {
+const SavedPage = ({navigation, route}) => {
     const {t} = useTranslation();
     const {listReadingKeys} = useReadings();
     const {data: keys, error, retry} = useReadingQuery(listReadingKeys);
-    const [kind, setKind] = useState('all');
+    const kind = route.params?.kind ?? 'all';
     const hasReadings = keys?.length > 0;
     const visibleKeys = keys?.filter(key => kind === 'all' || getReadingKind(key) === kind);
 
@@ -62,7 +61,7 @@ const SavedPage = ({navigation}) => {
             getOptionLabel={option => t(`kinds.${option}`)}
             optionMinWidth="30%"
             value={kind}
-            onChange={setKind}
+            onChange={option => navigation.setParams({kind: option})}
         />
     );
 

@@ -25,11 +25,12 @@ const TodayPage = ({route}) => {
 
     return (
         <TabPageFrame
+            contentKey={ownSign ? forecastKey : null}
             title={t('tabs.today')}
             subtitle={`${formatShortDate(today)} · ${formatShortDate(today, secondaryCalendar)}`}>
             <StorageWarningCard />
             {ownSign ? (
-                <ForecastBrowser key={forecastKey} />
+                <ForecastBrowser />
             ) : (
                 <MascotMessage
                     title={t('today.pickTitle')}

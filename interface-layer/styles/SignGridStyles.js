@@ -14,6 +14,7 @@ export default StyleSheet.create({
         borderWidth: 1,
         flexGrow: 1,
         minWidth: '33%',
+        paddingHorizontal: 4,
         paddingVertical: SIZES.gapSmall,
     },
     cellSelected: {backgroundColor: COLORS.ink, borderColor: COLORS.gold},

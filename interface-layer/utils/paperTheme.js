@@ -5,7 +5,11 @@
 
 import {configureFonts} from 'react-native-paper';
 import LineIcon from '../components/LineIcon';
-import {COLORS, FONTS} from './constants';
+import {COLORS, FONTS, SIZES} from './constants';
+
+const PAPER_FONTS = configureFonts({
+    config: {fontFamily: FONTS.ethiopicBody, fontSize: 15, fontWeight: 'normal', lineHeight: 24},
+});
 
 export const PAPER_THEME = {
     dark: true,
@@ -13,14 +17,8 @@ export const PAPER_THEME = {
     version: 3,
     isV3: true,
     animation: {scale: 1},
-    fonts: configureFonts({
-        config: {
-            fontFamily: FONTS.ethiopicBody,
-            fontSize: 16,
-            fontWeight: 'normal',
-            lineHeight: 28,
-        },
-    }),
+    // titleSmall labels the calendar's year button, and its line height sets that touch target.
+    fonts: {...PAPER_FONTS, titleSmall: {...PAPER_FONTS.titleSmall, lineHeight: SIZES.touchTarget}},
     colors: {
         primary: COLORS.gold,
         onPrimary: COLORS.ink,

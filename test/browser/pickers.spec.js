@@ -50,9 +50,17 @@ test('the clock sets 19:30', async ({app, page}) => {
     await expect(app.getControlContaining('button', 'profile.birthTime')).toHaveText('19:30');
 });
 
-test('a typed hour 24 is midnight', async ({app, page}) => {
+test('a typed hour past 23 is refused', async ({app}) => {
     await SCREEN_STATES['time-typing'](app);
-    await page.getByPlaceholder('00').first().fill('24');
+    await app.fillField('time.hour', '67');
+    await app.pressButton('common.ok');
+
+    await expect(app.getText('Enter an hour from 0 to 23.')).toBeVisible();
+});
+
+test('the clock sets midnight as hour 00', async ({app, page}) => {
+    await SCREEN_STATES['time-clock'](app);
+    await tapClockNumber(page, '00');
     await app.pressButton('common.ok');
 
     await expect(app.getControlContaining('button', 'profile.birthTime')).toHaveText('00:00');

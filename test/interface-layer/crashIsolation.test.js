@@ -36,5 +36,5 @@ test('a reading with an incomplete payload hides no other', async () => {
     await openTab('Saved');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/is damaged/);
-    expect(screen.getByText('Sagittarius · 7 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Sagittarius · 7 Jan 2027 Tigist Alemu')).toBeOnTheScreen();
 });

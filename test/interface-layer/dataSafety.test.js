@@ -59,7 +59,7 @@ test.each([
     await openTab('Saved');
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
-    expect(screen.getByText('Sagittarius · 7 Jan 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Sagittarius · 7 Jan 2027 Tigist Alemu')).toBeOnTheScreen();
     expectEntriesKept(storage, {[READING_KEY]: text});
 });
 

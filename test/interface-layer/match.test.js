@@ -49,3 +49,21 @@ test('stays open with the cause for a 61-character label', async () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 60 characters/);
 });
+
+test('a newly selected profile does not take the previous label', async () => {
+    fillField('Name or label (optional)', 'Sara');
+    await selectOption('Leo');
+    await pressButton('Sara');
+    await selectOption('Profile');
+    await selectOption('Noah Dawit');
+
+    expect(screen.getByRole('button', {name: 'Aquarius'})).toHaveTextContent(/Noah Dawit/);
+});
+
+test('Cancel asks before it discards an incomplete date', async () => {
+    await selectOption('Birth date');
+    fillField('Day', '5');
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});

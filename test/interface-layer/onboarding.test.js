@@ -117,3 +117,13 @@ test('a sign picked without a profile survives a restart', async () => {
 
     expect(screen.getByRole('heading', {name: 'Virgo'})).toBeOnTheScreen();
 });
+
+test('the date picker opens at the typed year', async () => {
+    await renderApp();
+    await pressButton('Continue');
+    await selectOption('Ethiopian');
+    fillField('Year', '1948');
+    await pressButton('Pick a date');
+
+    expect(screen.getByText('Meskerem 1948')).toBeOnTheScreen();
+});

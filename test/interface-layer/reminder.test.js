@@ -6,6 +6,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {flushUpdates, renderApp, renderWithSamples, returnToForeground} from '../support/renderApp';
 import {
+    fillField,
     isReminderSwitchOn,
     openTab,
     pressButton,
@@ -81,6 +82,18 @@ test('is rebuilt for the current date and zone on return to the app', async () =
     expect(reminderScheduler.pendingReminders[0].fireAt).toEqual(
         new Date('2027-02-02T06:45:00+03:00'),
     );
+});
+
+test('is rebuilt for a typed time', async () => {
+    const {reminderScheduler} = await enableReminder();
+
+    await pressButton(/^Reminder time/);
+    await pressButton('Type the time');
+    fillField('Hour', '10');
+    fillField('Minute', '5');
+    await pressButton('OK');
+
+    expect(reminderScheduler.pendingReminders[0].fireAt).toEqual(new Date('2027-01-08T10:05:00Z'));
 });
 
 test('turning it off cancels every reminder', async () => {

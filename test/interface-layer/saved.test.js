@@ -58,7 +58,7 @@ test('lists the readings of one kind, newest first', async () => {
 
     expect(
         screen.getAllByText(/^(Sagittarius|Leo|Tigist)/).map(({props}) => props.children),
-    ).toEqual(['Sagittarius · 7 Jan 2027', 'Leo · 28 Dec 2026 – 3 Jan 2027']);
+    ).toEqual(['Sagittarius · 7 Jan 2027\nTigist Alemu', 'Leo · 28 Dec 2026 – 3 Jan 2027']);
 });
 
 test('shows a reading in the language it was saved in, with a note', async () => {
@@ -107,6 +107,17 @@ describe('deleting without a swipe', () => {
         await pressButton('Undo');
 
         expect(screen.getByText(MATCH_TITLE)).toBeOnTheScreen();
+    });
+
+    test('undoes a run of deletions at once', async () => {
+        const {storage} = await openSaved();
+
+        await deleteMatch();
+        await pressButton('Mizan');
+        await pressButton('Delete');
+        await pressButton('Undo');
+
+        expect(countReadings(storage)).toBe(SAMPLE_READING_COUNT);
     });
 
     test('offers the undo again if its write fails', async () => {
@@ -177,4 +188,24 @@ describe('sharing', () => {
         expect(message).toContain('ሚዛን ነፋስ');
         expect(message).not.toContain('አልማዝ');
     });
+});
+
+test('View clears the filter, so the new reading is listed', async () => {
+    await openSaved();
+    await selectOption('Match');
+    await openTab('Today');
+    await pressButton('Save reading');
+    await pressButton('View');
+
+    expect(screen.getByText(/^Sagittarius · 8 Jan 2027/)).toBeOnTheScreen();
+});
+
+test('a tab change does not extend the confirmation', async () => {
+    await renderWithSamples();
+    await pressButton('Save reading');
+    await flushUpdates(4000);
+    await openTab('Chinese');
+    await flushUpdates(4000);
+
+    expect(screen.queryByText('Reading saved')).toBeNull();
 });

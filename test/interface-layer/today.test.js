@@ -106,3 +106,11 @@ test('switching language keeps the reading and its stars', async () => {
     expect(listAreaTexts()).toEqual(listExpectedTexts('am', 'day', '2027-01-08'));
     expect(listRatingLabels(/^ከ5/).map(label => label.at(-1))).toEqual(englishRatings);
 });
+
+test('the Amharic sign picker gives Ethiopian dates', async () => {
+    await renderWithSamples();
+    await pressButton('Switch to Amharic');
+    await pressButton('ኮከብ ቀይር');
+
+    expect(screen.getByRole('radio', {name: 'ኤሪስ'})).toHaveTextContent(/መጋቢት 12 – ሚያዝያ 11/);
+});

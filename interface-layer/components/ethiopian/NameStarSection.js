@@ -28,19 +28,22 @@ const NameStarSection = () => {
     const [motherName, setMotherName] = useState('');
     const {value: payload} = catchInputError(() => buildNameStarPayload(t, {name, motherName}));
 
+    const getWordHint = text => (/\S[\s፡]+\S/.test(text) ? t('star.severalWordsHint') : null);
+
     return (
         <>
             <SectionCard>
                 <Note>{t('star.nameIntroduction')}</Note>
                 <ScriptField
                     label={t('star.givenName')}
+                    hint={getWordHint(name)}
                     value={name}
                     error={getNameError(name)}
                     onChangeText={setName}
                 />
                 <ScriptField
                     label={t('star.motherName')}
-                    hint={t('star.motherNameHint')}
+                    hint={getWordHint(motherName) ?? t('star.motherNameHint')}
                     value={motherName}
                     error={getNameError(motherName)}
                     onChangeText={setMotherName}

@@ -48,12 +48,7 @@ const BirthDateField = ({value, isSubmitted, onChange}) => {
                         onChange={handleCalendarChange}
                     />
                 </Column>
-                <DatePickerButton
-                    calendar={value.calendar}
-                    date={date}
-                    maxDate={today}
-                    onChange={onChange}
-                />
+                <DatePickerButton input={value} maxDate={today} onChange={onChange} />
             </Row>
             <DatePartsField
                 value={value}

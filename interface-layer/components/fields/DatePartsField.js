@@ -44,7 +44,7 @@ const DatePartsField = ({value, error, isSubmitted = false, onChange}) => {
             <ScriptField
                 label={t(`date.${part}`)}
                 value={value[part]}
-                isInvalid={Boolean(error) && !isHint}
+                isInvalid={!isHint && [part, 'date'].some(prefix => error?.code.startsWith(prefix))}
                 inputMode="numeric"
 
                 onChangeText={text => onChange({...value, [part]: text})}

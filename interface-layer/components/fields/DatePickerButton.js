@@ -1,11 +1,11 @@
 /**
- * @file Opens a month picker for `calendar`, and passes the picked day on as a date input.
+ * @file Opens a month picker at the date of `input`, and passes the picked day on as a date input.
  */
 
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {MAX_DATE} from '../../../almanac-layer/calendar/civilDate';
-import {createDateInput} from '../../../almanac-layer/calendar/dateInput';
+import {createDateInput, estimateDate} from '../../../almanac-layer/calendar/dateInput';
 import useDisclosure from '../../hooks/useDisclosure';
 import {useToday} from '../../providers/ClockProvider';
 import DialogFrame from '../DialogFrame';
@@ -13,11 +13,11 @@ import RoundButton from '../RoundButton';
 import EthiopianDatePicker from './EthiopianDatePicker';
 import GregorianDatePicker from './GregorianDatePicker';
 
-const DatePickerButton = ({calendar, date, maxDate = MAX_DATE, onChange}) => {
+const DatePickerButton = ({input, maxDate = MAX_DATE, onChange}) => {
     const {t} = useTranslation();
     const today = useToday();
     const picker = useDisclosure();
-    const isEthiopian = calendar === 'ethiopian';
+    const isEthiopian = input.calendar === 'ethiopian';
 
     const handleOpen = () => {
         Keyboard.dismiss();
@@ -25,16 +25,21 @@ const DatePickerButton = ({calendar, date, maxDate = MAX_DATE, onChange}) => {
     };
 
     const handleSelect = pickedDate => {
-        onChange(createDateInput(calendar, pickedDate));
+        onChange(createDateInput(input.calendar, pickedDate));
         picker.close();
     };
 
     const renderPicker = () => {
+        const startDate = estimateDate(input) ?? today;
         const DatePicker = isEthiopian ? EthiopianDatePicker : GregorianDatePicker;
 
         return (
             <DialogFrame title={t('date.pick')} isScrollable={isEthiopian} onClose={picker.close}>
-                <DatePicker date={date ?? today} maxDate={maxDate} onSelect={handleSelect} />
+                <DatePicker
+                    date={startDate <= maxDate ? startDate : maxDate}
+                    maxDate={maxDate}
+                    onSelect={handleSelect}
+                />
             </DialogFrame>
         );
     };

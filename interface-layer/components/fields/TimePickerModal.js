@@ -1,44 +1,51 @@
 /**
- * @file Picks a 24-hour time on the clock of react-native-paper-dates, or by typing it.
+ * @file Picks a 24-hour time on a clock or by typing it.
  */
 
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {ThemeProvider} from 'react-native-paper';
-import {TimePicker} from 'react-native-paper-dates';
-import {joinTime, splitTime} from '../../../almanac-layer/calendar/ethiopianClock';
+import {createTimeInput, parseTimeInput} from '../../../almanac-layer/calendar/timeInput';
+import {catchInputError} from '../../../almanac-layer/InputError';
 import useDateFormat from '../../hooks/useDateFormat';
-import usePickerLocale from '../../hooks/usePickerLocale';
 import {COLORS, SIZES} from '../../utils/constants';
-import {PAPER_THEME} from '../../utils/paperTheme';
+import Column from '../Column';
 import DialogActions from '../DialogActions';
 import DialogFrame from '../DialogFrame';
+import ErrorNote from '../ErrorNote';
 import Note from '../Note';
 import RoundButton from '../RoundButton';
+import Row from '../Row';
+import ClockDial from './ClockDial';
+import ScriptField from './ScriptField';
 
 const TimePickerModal = ({initialTime, onChange, onClose}) => {
     const {t} = useTranslation();
     const {formatEthiopianTime} = useDateFormat();
     const {width, height} = useWindowDimensions();
-    const isLandscape = width > height;
-    const locale = usePickerLocale();
-    const [time, setTime] = useState(initialTime);
-    const [focusedPart, setFocusedPart] = useState('hours');
+    const [input, setInput] = useState(() => createTimeInput(initialTime));
     const [isTyping, setIsTyping] = useState(false);
+    const {value: time, error} = catchInputError(() => parseTimeInput(input));
+    const isLandscape = width > height;
 
-    const handleClockChange = ({hours, minutes, focused}) => {
-        // The library reports midnight as hour 24.
-        setTime(joinTime({hours: Math.trunc(hours) % 24, minutes: Math.trunc(minutes)}));
-        if (focused) {
-            setFocusedPart(focused);
+    const handleConfirm = () => {
+        if (time) {
+            onChange(time);
+            onClose();
         }
     };
 
-    const handleConfirm = () => {
-        onChange(time);
-        onClose();
-    };
+    const renderField = part => (
+        <Column fill>
+            <ScriptField
+                label={t(`time.${part}`)}
+                value={input[part]}
+                isInvalid={error?.code === `${part}OutOfRange`}
+                inputMode="numeric"
+                onChangeText={text => setInput({...input, [part]: text})}
+            />
+        </Column>
+    );
 
     const actions = (
         <>
@@ -61,21 +68,23 @@ const TimePickerModal = ({initialTime, onChange, onClose}) => {
             actions={actions}
             maxWidth={isLandscape ? SIZES.columnWidth : SIZES.dialogWidth}
             onClose={onClose}>
-            <Note icon="clock" color={COLORS.mint}>
-                {t('time.echo', {time: formatEthiopianTime(time)})}
-            </Note>
-            <ThemeProvider theme={PAPER_THEME}>
-                <TimePicker
-                    {...splitTime(time)}
-                    use24HourClock
-                    locale={locale}
-                    inputType={isTyping ? 'keyboard' : 'picker'}
-                    inputFontSize={44}
-                    focused={focusedPart}
-                    onFocusInput={setFocusedPart}
-                    onChange={handleClockChange}
+            {time && (
+                <Note icon="clock" color={COLORS.mint}>
+                    {t('time.echo', {time: formatEthiopianTime(time)})}
+                </Note>
+            )}
+            <ErrorNote error={error} />
+            {isTyping ? (
+                <Row>
+                    {renderField('hour')}
+                    {renderField('minute')}
+                </Row>
+            ) : (
+                <ClockDial
+                    time={time ?? initialTime}
+                    onChange={pickedTime => setInput(createTimeInput(pickedTime))}
                 />
-            </ThemeProvider>
+            )}
         </DialogFrame>
     );
 };

@@ -23,13 +23,21 @@ const PersonModal = ({title, selection, onChange, onClose}) => {
     const [source, setSource] = useState(selection.source);
     const [labelText, setLabelText] = useState(selection.label);
     const [isSubmitted, setIsSubmitted] = useState(false);
-    const {input, setInput, birthDate = null} = useBirthDateInput(selection.birthDate);
+    const {
+        input,
+        setInput,
+        isDateEdited,
+        birthDate = null,
+    } = useBirthDateInput(selection.birthDate);
     const {value: label, error: labelError} = catchInputError(() => normalizeLabel(labelText));
-    const draft = {...selection, source, label, birthDate};
+    const isLabelEdited = labelText !== selection.label;
+    const draft = {...selection, source, birthDate};
     const isIncomplete = isSubmitted && !labelError && !draft[FIELD_BY_SOURCE[source]];
 
     const handleSubmit = changes => {
-        const newSelection = {...draft, ...changes};
+        // The previous person's label must not rename a newly selected profile.
+        const isLabelStale = changes.profileId && !isLabelEdited;
+        const newSelection = {...draft, ...changes, label: isLabelStale ? '' : label};
 
         setIsSubmitted(true);
         if (!labelError && newSelection[FIELD_BY_SOURCE[source]]) {
@@ -42,7 +50,7 @@ const PersonModal = ({title, selection, onChange, onClose}) => {
         <FormModal
             title={title}
             submitLabel={t('common.ok')}
-            isDirty={labelText !== selection.label || birthDate !== selection.birthDate}
+            isDirty={isLabelEdited || isDateEdited}
             error={isIncomplete && source !== 'date' && {code: 'personMissing'}}
             onSubmit={() => handleSubmit({})}
             onClose={onClose}>

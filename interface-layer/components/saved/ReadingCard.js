@@ -5,6 +5,7 @@
 import {useTranslation} from 'react-i18next';
 import useDisclosure from '../../hooks/useDisclosure';
 import useUndoableDelete from '../../hooks/useUndoableDelete';
+import {useProfiles} from '../../providers/ProfilesProvider';
 import {COLORS, DISC_COLORS} from '../../utils/constants';
 import {formatReadingTitle} from '../../utils/readingText';
 import LineIcon from '../LineIcon';
@@ -21,10 +22,24 @@ const KIND_APPEARANCE = {
     chinese: {icon: 'yinYang', colors: DISC_COLORS.ember},
 };
 
+/** Returns the name of the profile that `reading` is about, if its title does not have one. */
+const findSubjectName = ({profileId, payload}, profiles) => {
+    const profile = profiles.find(({id}) => id === profileId);
+    const isOwnForecast = payload.type === 'forecast' && payload.sign === profile?.sunSign;
+    const isOwnAnimal = payload.type === 'chinese' && payload.birthDate === profile?.birthDate;
+
+    return isOwnForecast || isOwnAnimal ? profile.displayName : null;
+};
+
 const ReadingCard = ({reading}) => {
     const {i18n} = useTranslation();
     const deleteWithUndo = useUndoableDelete();
     const snapshot = useDisclosure();
+    const {profiles} = useProfiles();
+    const subtitleLines = [
+        formatReadingTitle(i18n.language, reading.payload),
+        profiles.length > 1 && findSubjectName(reading, profiles),
+    ];
 
     const handleDelete = () => {
         snapshot.close();
@@ -37,7 +52,7 @@ const ReadingCard = ({reading}) => {
                 <ListRow
                     leading={<RaisedDisc size={40} {...KIND_APPEARANCE[reading.kind]} />}
                     title={reading.label}
-                    subtitle={formatReadingTitle(i18n.language, reading.payload)}
+                    subtitle={subtitleLines.filter(Boolean).join('\n')}
                     trailing={<LineIcon name="chevronRight" color={COLORS.soft} size={16} />}
                 />
             </SwipeToDelete>

@@ -45,6 +45,7 @@ const RenameModal = ({reading, onClose}) => {
                 label={t('saved.label')}
                 value={label}
                 error={labelError}
+                autoFocus
                 autoCapitalize="sentences"
 
                 onChangeText={setLabel}

@@ -32,7 +32,7 @@ const ResultActions = ({payload}) => {
             showNotice({
                 messageKey: 'saved.confirmation',
                 actionKey: 'saved.view',
-                onAction: () => navigation.navigate('saved'),
+                onAction: () => navigation.navigate('saved', {kind: 'all'}),
             });
         } catch (error) {
             showNotice({error});

@@ -19,7 +19,7 @@ const SwitchRow = ({label, value, onChange}) => (
             value={value}
             theme={PAPER_THEME}
             onValueChange={onChange}
-            trackColor={{false: COLORS.outline, true: COLORS.goldDark}}
+            trackColor={{false: COLORS.line, true: COLORS.goldDark}}
             style={styles.switch}
         />
     </Row>

@@ -21,7 +21,7 @@ import PeriodStepper from './PeriodStepper';
 const ForecastBrowser = () => {
     const {t} = useTranslation();
     const today = useToday();
-    const {activeProfile, ownSign} = useProfiles();
+    const {profiles, activeProfile, ownSign} = useProfiles();
     const {updateSettings} = usePreferences();
     const [browsedSign, setBrowsedSign] = useState(null);
     const [{span, date}, setPeriod] = useState({span: 'day', date: today});
@@ -33,7 +33,11 @@ const ForecastBrowser = () => {
 
     return (
         <>
-            <SignHeader sign={sign} onChange={handleSignChange} />
+            <SignHeader
+                sign={sign}
+                personName={profiles.length > 1 && sign === ownSign && activeProfile.displayName}
+                onChange={handleSignChange}
+            />
             {sign !== ownSign && (
                 <RaisedButton
                     label={t('today.backToOwnSign', {sign: t(`signs.${ownSign}`)})}
