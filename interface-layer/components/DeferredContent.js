@@ -1,9 +1,9 @@
 /**
- * @file Renders content that starts below the visible area in a second, low-priority pass.
+ * @file Renders content below the visible area in a second, low-priority pass.
  */
 
 import {useDeferredValue} from 'react';
 
-const DeferredContent = ({children}) => useDeferredValue(true, false) && children;
+const DeferredContent = ({children}) => useDeferredValue(children, null);
 
 export default DeferredContent;

@@ -2,6 +2,7 @@
  * @file The SVG path of an icon on a 24-unit grid, for use inside an Svg.
  */
 
+import {memo} from 'react';
 import {Path} from 'react-native-svg';
 import ICON_PATHS from '../assets/art/icons.json';
 
@@ -17,4 +18,4 @@ const IconPath = ({name, color, fill = 'none', transform}) => (
     />
 );
 
-export default IconPath;
+export default memo(IconPath);

@@ -4,13 +4,13 @@
 
 import {useTranslation} from 'react-i18next';
 import {getOtherLanguage} from '../locales/i18n';
-import {usePreferences} from '../providers/PreferencesProvider';
+import {usePreferenceActions} from '../providers/PreferencesProvider';
 import RoundButton from './RoundButton';
 import ScriptText from './ScriptText';
 
 const LanguageButton = () => {
     const {t, i18n} = useTranslation();
-    const {changeLanguage} = usePreferences();
+    const {changeLanguage} = usePreferenceActions();
     const otherLanguage = getOtherLanguage(i18n.language);
 
     return (

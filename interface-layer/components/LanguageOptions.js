@@ -4,12 +4,12 @@
 
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../service-layer/storage/recordSchemas';
-import {usePreferences} from '../providers/PreferencesProvider';
+import {usePreferenceActions} from '../providers/PreferencesProvider';
 import SegmentedControl from './SegmentedControl';
 
 const LanguageOptions = () => {
     const {t, i18n} = useTranslation();
-    const {changeLanguage} = usePreferences();
+    const {changeLanguage} = usePreferenceActions();
 
     return (
         <SegmentedControl

@@ -2,6 +2,7 @@
  * @file Text in the app's type scale. It switches to the Ethiopic font if it contains Ge'ez.
  */
 
+import {memo} from 'react';
 import {Text} from 'react-native';
 import {hasEthiopic} from '../../almanac-layer/text/nameText';
 import {ETHIOPIC_STYLES, LATIN_STYLES} from '../styles/ScriptTextStyles';
@@ -28,4 +29,4 @@ const ScriptText = ({
     );
 };
 
-export default ScriptText;
+export default memo(ScriptText);

@@ -4,20 +4,22 @@
  */
 
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
+import {getI18n} from '../locales/i18n';
 import {useAppData} from '../providers/AppDataProvider';
 import {useForegroundCount, useNow} from '../providers/ClockProvider';
 import {useNotices} from '../providers/NoticeProvider';
-import {usePreferences} from '../providers/PreferencesProvider';
+import {useLanguage, usePreferenceActions, useSettings} from '../providers/PreferencesProvider';
 import {useProfiles} from '../providers/ProfilesProvider';
 import {buildReminderContent} from '../utils/reminderContent';
 
 const useReminderSync = () => {
-    const {t} = useTranslation();
     const {reminderService} = useAppData();
     const {showNotice} = useNotices();
     const {ownSign} = useProfiles();
-    const {settings, updateSettings} = usePreferences();
+    const settings = useSettings();
+    const language = useLanguage();
+    const {updateSettings} = usePreferenceActions();
+    const {t} = getI18n(language);
     const {reminderOn, reminderTime, notifPermission} = settings;
     const foregroundCount = useForegroundCount();
     const utcOffsetMinutes = useNow().getTimezoneOffset();

@@ -3,16 +3,25 @@
  */
 
 import useReminderSync from '../hooks/useReminderSync';
-import {usePreferences} from '../providers/PreferencesProvider';
+import LanguageProvider from '../providers/LanguageProvider';
+import {useLanguage, useSettings} from '../providers/PreferencesProvider';
 import OnboardingPage from '../screens/OnboardingPage';
 import TabNavigator from './TabNavigator';
 
 const RootNavigator = () => {
-    const {settings} = usePreferences();
+    const settings = useSettings();
+    const language = useLanguage();
 
     useReminderSync();
 
-    return settings.hasOnboarded ? <TabNavigator /> : <OnboardingPage />;
+    // Each tab has its own LanguageProvider. One above them would re-render hidden tabs at once.
+    return settings.hasOnboarded ? (
+        <TabNavigator />
+    ) : (
+        <LanguageProvider language={language}>
+            <OnboardingPage />
+        </LanguageProvider>
+    );
 };
 
 export default RootNavigator;

@@ -2,10 +2,11 @@
  * @file The tab bar: a gold disc behind the active icon, and tab widths that follow the labels.
  */
 
-import {useTranslation} from 'react-i18next';
 import {Platform, Pressable, useWindowDimensions, View} from 'react-native';
 import LineIcon from '../components/LineIcon';
 import ScriptText from '../components/ScriptText';
+import {getI18n} from '../locales/i18n';
+import {useLanguage} from '../providers/PreferencesProvider';
 import styles from '../styles/TabBarStyles';
 import {COLORS} from '../utils/constants';
 
@@ -26,7 +27,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const FULL_LABELS_WIDTH = 360;
 
 const TabBar = ({state, navigation, insets}) => {
-    const {t} = useTranslation();
+    const {t} = getI18n(useLanguage());
     const {width} = useWindowDimensions();
 
     const renderTab = ({key, name, params}, index) => {

@@ -5,12 +5,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {useTranslation} from 'react-i18next';
 import LanguageProvider from '../providers/LanguageProvider';
+import {useLanguage} from '../providers/PreferencesProvider';
 import CrashPage from '../screens/CrashPage';
 
 const TabLayout = ({children}) => {
-    const {language} = useTranslation().i18n;
+    const language = useLanguage();
     const deferredLanguage = useDeferredValue(language);
     const isFocused = useIsFocused();
 

@@ -5,12 +5,17 @@
 import {createContext, useContext, useMemo, useState} from 'react';
 import {getSuggestedLanguage} from '../locales/i18n';
 import {useAppData} from './AppDataProvider';
-import LanguageProvider from './LanguageProvider';
 import {useNotices} from './NoticeProvider';
 
-const PreferencesContext = createContext(null);
+const SettingsContext = createContext(null);
+const LanguageContext = createContext(null);
+const ActionsContext = createContext(null);
 
-export const usePreferences = () => useContext(PreferencesContext);
+export const useSettings = () => useContext(SettingsContext);
+
+export const useLanguage = () => useContext(LanguageContext);
+
+export const usePreferenceActions = () => useContext(ActionsContext);
 
 const PreferencesProvider = ({children}) => {
     const {initialState, preferenceService} = useAppData();
@@ -34,12 +39,12 @@ const PreferencesProvider = ({children}) => {
         return {updateSettings, changeLanguage};
     }, [preferenceService, showNotice]);
 
-    const value = useMemo(() => ({settings, ...actions}), [settings, actions]);
-
     return (
-        <PreferencesContext value={value}>
-            <LanguageProvider language={language}>{children}</LanguageProvider>
-        </PreferencesContext>
+        <ActionsContext value={actions}>
+            <SettingsContext value={settings}>
+                <LanguageContext value={language}>{children}</LanguageContext>
+            </SettingsContext>
+        </ActionsContext>
     );
 };
 

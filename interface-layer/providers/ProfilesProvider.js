@@ -5,7 +5,7 @@
 import {createContext, useContext, useMemo, useState} from 'react';
 import {findActiveProfile} from '../../service-layer/profileService';
 import {useAppData} from './AppDataProvider';
-import {usePreferences} from './PreferencesProvider';
+import {useSettings} from './PreferencesProvider';
 
 const ProfilesContext = createContext(null);
 
@@ -13,7 +13,7 @@ export const useProfiles = () => useContext(ProfilesContext);
 
 const ProfilesProvider = ({children}) => {
     const {initialState, profileService} = useAppData();
-    const {activeProfileId, pickedSign} = usePreferences().settings;
+    const {activeProfileId, pickedSign} = useSettings();
     const [profiles, setProfiles] = useState(initialState.profiles);
 
     const value = useMemo(() => {

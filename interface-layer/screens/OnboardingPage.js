@@ -13,13 +13,13 @@ import ProfileStep from '../components/onboarding/ProfileStep';
 import PageFrame from '../components/PageFrame';
 import RoundButton from '../components/RoundButton';
 import useProfileForm from '../hooks/useProfileForm';
-import {usePreferences} from '../providers/PreferencesProvider';
+import {usePreferenceActions} from '../providers/PreferencesProvider';
 import {useProfiles} from '../providers/ProfilesProvider';
 
 const OnboardingPage = () => {
     const {t, i18n} = useTranslation();
     const insets = useSafeAreaInsets();
-    const {updateSettings} = usePreferences();
+    const {updateSettings} = usePreferenceActions();
     const {activeProfile} = useProfiles();
     const [isProfileStep, setIsProfileStep] = useState(false);
 

@@ -75,7 +75,7 @@ const SavedPage = ({navigation, route}) => {
                     data={visibleKeys}
                     keyExtractor={key => key}
                     renderItem={({item}) => <ReadingListItem readingKey={item} />}
-                    initialNumToRender={8}
+                    initialNumToRender={6}
                     windowSize={5}
                     // Clipping a row on Android would dismiss the dialog that it holds.
                     removeClippedSubviews={false}

@@ -10,7 +10,7 @@ import ForecastBrowser from '../components/today/ForecastBrowser';
 import StorageWarningCard from '../components/today/StorageWarningCard';
 import useDateFormat from '../hooks/useDateFormat';
 import {useToday} from '../providers/ClockProvider';
-import {usePreferences} from '../providers/PreferencesProvider';
+import {usePreferenceActions} from '../providers/PreferencesProvider';
 import {useProfiles} from '../providers/ProfilesProvider';
 
 const TodayPage = ({route}) => {
@@ -18,7 +18,7 @@ const TodayPage = ({route}) => {
     const {formatShortDate, secondaryCalendar} = useDateFormat();
     const today = useToday();
     const {activeProfileKey, ownSign} = useProfiles();
-    const {updateSettings} = usePreferences();
+    const {updateSettings} = usePreferenceActions();
 
     // A new day, a reminder tap or another profile returns to the user's own forecast for today.
     const forecastKey = `${today}/${route.params?.reminderTapCount}/${activeProfileKey}`;

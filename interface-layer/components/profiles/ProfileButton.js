@@ -5,7 +5,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import useDisclosure from '../../hooks/useDisclosure';
-import {usePreferences} from '../../providers/PreferencesProvider';
+import {usePreferenceActions} from '../../providers/PreferencesProvider';
 import {useProfiles} from '../../providers/ProfilesProvider';
 import {COLORS} from '../../utils/constants';
 import DialogFrame from '../DialogFrame';
@@ -19,7 +19,7 @@ const ProfileButton = () => {
     const {t} = useTranslation();
     const navigation = useNavigation();
     const {activeProfile} = useProfiles();
-    const {updateSettings} = usePreferences();
+    const {updateSettings} = usePreferenceActions();
     const switcher = useDisclosure();
     const form = useDisclosure();
 

@@ -8,7 +8,7 @@ import {catchInputError} from '../../../almanac-layer/InputError';
 import {assertProfileCapacity} from '../../../service-layer/profileService';
 import useDisclosure from '../../hooks/useDisclosure';
 import {useNotices} from '../../providers/NoticeProvider';
-import {usePreferences} from '../../providers/PreferencesProvider';
+import {usePreferenceActions} from '../../providers/PreferencesProvider';
 import {useProfiles} from '../../providers/ProfilesProvider';
 import {COLORS} from '../../utils/constants';
 import ProfileFormModal from '../profiles/ProfileFormModal';
@@ -20,7 +20,7 @@ import SectionCard from '../SectionCard';
 const ProfileListCard = () => {
     const {t} = useTranslation();
     const {profiles, activeProfile} = useProfiles();
-    const {updateSettings} = usePreferences();
+    const {updateSettings} = usePreferenceActions();
     const {showNotice} = useNotices();
     const newProfileForm = useDisclosure();
     const [editedProfile, setEditedProfile] = useState(null);

@@ -7,7 +7,7 @@ import {Linking} from 'react-native';
 import useSubmit from '../../hooks/useSubmit';
 import {useAppData} from '../../providers/AppDataProvider';
 import {useNotices} from '../../providers/NoticeProvider';
-import {usePreferences} from '../../providers/PreferencesProvider';
+import {usePreferenceActions, useSettings} from '../../providers/PreferencesProvider';
 import ErrorNote from '../ErrorNote';
 import TimeField from '../fields/TimeField';
 import Note from '../Note';
@@ -18,7 +18,8 @@ import SwitchRow from './SwitchRow';
 const ReminderCard = () => {
     const {t} = useTranslation();
     const {reminderService} = useAppData();
-    const {settings, updateSettings} = usePreferences();
+    const settings = useSettings();
+    const {updateSettings} = usePreferenceActions();
     const {showNotice} = useNotices();
 
     const enableReminder = async () => {

@@ -6,7 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SPANS} from '../../../almanac-layer/forecast/periods';
 import {useToday} from '../../providers/ClockProvider';
-import {usePreferences} from '../../providers/PreferencesProvider';
+import {usePreferenceActions} from '../../providers/PreferencesProvider';
 import {useProfiles} from '../../providers/ProfilesProvider';
 import {buildForecastPayload} from '../../utils/readingPayloads';
 import DeferredContent from '../DeferredContent';
@@ -22,7 +22,7 @@ const ForecastBrowser = () => {
     const {t} = useTranslation();
     const today = useToday();
     const {profiles, activeProfile, ownSign} = useProfiles();
-    const {updateSettings} = usePreferences();
+    const {updateSettings} = usePreferenceActions();
     const [browsedSign, setBrowsedSign] = useState(null);
     const [{span, date}, setPeriod] = useState({span: 'day', date: today});
     const sign = browsedSign ?? ownSign;
@@ -58,8 +58,8 @@ const ForecastBrowser = () => {
                 onDateChange={newDate => setPeriod({span, date: newDate})}
             />
             <ForecastResult payload={payload} />
+            <ResultActions payload={payload} />
             <DeferredContent>
-                <ResultActions payload={payload} />
                 <SkyStripCard sign={sign} />
             </DeferredContent>
         </>
