@@ -46,6 +46,7 @@ const SignHeader = ({sign, personName, isTraditional = false, onChange}) => {
                     <TextButton
                         label={t('common.changeSign')}
                         icon="chevronDown"
+                        align="center"
                         onPress={picker.open}
                     />
                 )}

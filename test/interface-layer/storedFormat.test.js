@@ -12,7 +12,7 @@ import {createFakeStorage} from '../standIns/fakeStorage';
 import {listStoredRecords, renderApp, renderWithSamples} from '../support/renderApp';
 import {openTab, pressButton} from '../support/userActions';
 
-/** Returns one text of each payload type that only the stored record can supply. */
+/** Returns one text that the snapshot of each payload type must show. */
 const STORED_TEXT_GETTERS = {
     forecast: payload => payload.areas[3].text,
     conversion: () => '1 Meskerem 2016',
