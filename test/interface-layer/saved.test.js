@@ -113,6 +113,7 @@ describe('deleting without a swipe', () => {
         const {storage} = await openSaved();
 
         await deleteMatch();
+        await selectOption('Ethiopian');
         await pressButton('Mizan');
         await pressButton('Delete');
         await pressButton('Undo');
@@ -182,6 +183,7 @@ describe('sharing', () => {
 
     test('leaves out the mother’s name of a star by name', async () => {
         await openSaved();
+        await selectOption('Ethiopian');
         await pressButton('Mizan');
         const message = await captureSharedText();
 
