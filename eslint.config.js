@@ -115,6 +115,12 @@ module.exports = [
                     selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
                     message: 'Use a colour from utils/constants.js.',
                 },
+                {
+                    selector:
+                        ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal, JSXText[value=/\\S|^ +$/]',
+                    message:
+                        'Literal JSX text is untranslated, and an error outside Text on a phone.',
+                },
             ],
         },
     },

@@ -30,7 +30,6 @@ const SignGrid = ({value, isTraditional = false, onChange}) => {
 
     return (
         <>
-            {' '}
             <View role="radiogroup" aria-label={t('common.chooseSign')} style={styles.grid}>
                 {SIGN_IDS.map(sign => (
                     <PressableArea
