@@ -4,15 +4,15 @@
 
 import {Pressable, View} from 'react-native';
 import styles from '../styles/RaisedButtonStyles';
-import {COLORS} from '../utils/constants';
+import {COLORS, DISC_COLORS} from '../utils/constants';
 import LineIcon from './LineIcon';
 import Row from './Row';
 import ScriptText from './ScriptText';
 
 const VARIANT_COLORS = {
-    primary: {face: COLORS.gold, edge: COLORS.goldDark, content: COLORS.ink},
+    primary: {...DISC_COLORS.gold, content: COLORS.ink},
     secondary: {face: COLORS.line, edge: COLORS.cardPressed, content: COLORS.text},
-    danger: {face: COLORS.rose, edge: COLORS.roseDark, content: COLORS.ink},
+    danger: {...DISC_COLORS.rose, content: COLORS.ink},
 };
 
 const RaisedButton = ({label, icon, variant = 'primary', onPress}) => {

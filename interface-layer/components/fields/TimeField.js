@@ -3,19 +3,17 @@
  */
 
 import {useTranslation} from 'react-i18next';
-import useDateFormat from '../../hooks/useDateFormat';
 import useDisclosure from '../../hooks/useDisclosure';
 import {COLORS} from '../../utils/constants';
 import Column from '../Column';
-import Note from '../Note';
 import RoundButton from '../RoundButton';
 import Row from '../Row';
+import EthiopianTimeNote from './EthiopianTimeNote';
 import SelectField from './SelectField';
 import TimePickerModal from './TimePickerModal';
 
 const TimeField = ({label, value, isOptional = false, onChange}) => {
     const {t} = useTranslation();
-    const {formatEthiopianTime} = useDateFormat();
     const picker = useDisclosure();
 
     return (
@@ -31,11 +29,7 @@ const TimeField = ({label, value, isOptional = false, onChange}) => {
                     />
                 )}
             </Row>
-            {value && (
-                <Note icon="clock" color={COLORS.mint}>
-                    {t('time.echo', {time: formatEthiopianTime(value)})}
-                </Note>
-            )}
+            {value && <EthiopianTimeNote time={value} />}
             {picker.isOpen && (
                 <TimePickerModal
                     initialTime={value ?? '12:00'}

@@ -7,21 +7,19 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {createTimeInput, parseTimeInput} from '../../../almanac-layer/calendar/timeInput';
 import {catchInputError} from '../../../almanac-layer/InputError';
-import useDateFormat from '../../hooks/useDateFormat';
-import {COLORS, SIZES} from '../../utils/constants';
+import {SIZES} from '../../utils/constants';
 import Column from '../Column';
 import DialogActions from '../DialogActions';
 import DialogFrame from '../DialogFrame';
 import ErrorNote from '../ErrorNote';
-import Note from '../Note';
 import RoundButton from '../RoundButton';
 import Row from '../Row';
 import ClockDial from './ClockDial';
+import EthiopianTimeNote from './EthiopianTimeNote';
 import ScriptField from './ScriptField';
 
 const TimePickerModal = ({initialTime, onChange, onClose}) => {
     const {t} = useTranslation();
-    const {formatEthiopianTime} = useDateFormat();
     const {width, height} = useWindowDimensions();
     const [input, setInput] = useState(() => createTimeInput(initialTime));
     const [isTyping, setIsTyping] = useState(false);
@@ -68,11 +66,7 @@ const TimePickerModal = ({initialTime, onChange, onClose}) => {
             actions={actions}
             maxWidth={isLandscape ? SIZES.columnWidth : SIZES.dialogWidth}
             onClose={onClose}>
-            {time && (
-                <Note icon="clock" color={COLORS.mint}>
-                    {t('time.echo', {time: formatEthiopianTime(time)})}
-                </Note>
-            )}
+            {time && <EthiopianTimeNote time={time} />}
             <ErrorNote error={error} />
             {isTyping ? (
                 <Row>
