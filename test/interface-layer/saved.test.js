@@ -1,14 +1,14 @@
 /**
- * @file Saving, listing, opening, renaming, deleting and sharing readings.
+ * @file Saving, listing, opening, renaming and deleting readings.
  */
 
 import {fireEvent, screen} from '@testing-library/react-native';
-import {Share} from 'react-native';
-import {flushUpdates, listStoredRecords, renderApp, renderWithSamples} from '../support/renderApp';
+import {listStoredRecords, renderApp, renderWithSamples} from '../support/renderApp';
 import {swipeReading} from '../support/swipeReading';
 import {
     fillField,
     listTabs,
+    openSavedWithSamples,
     openTab,
     pressButton,
     selectOption,
@@ -17,14 +17,6 @@ import {
 
 const MATCH_TITLE = 'Tigist (Sagittarius) + Dawit (Leo)';
 const SAMPLE_READING_COUNT = 9;
-
-const openSaved = async () => {
-    const services = await renderWithSamples();
-
-    await openTab('Saved');
-    await flushUpdates(500);
-    return services;
-};
 
 const countReadings = storage => listStoredRecords(storage, 'reading:').length;
 
@@ -53,7 +45,7 @@ test('a double tap saves once', async () => {
 });
 
 test('lists the readings of one kind, newest first', async () => {
-    await openSaved();
+    await openSavedWithSamples();
     await selectOption('Horoscope');
 
     expect(
@@ -62,7 +54,7 @@ test('lists the readings of one kind, newest first', async () => {
 });
 
 test('shows a reading in the language it was saved in, with a note', async () => {
-    await openSaved();
+    await openSavedWithSamples();
     await pressButton(/^Leo · /);
 
     expect(screen.getByRole('heading', {name: 'ፍቅር'})).toBeOnTheScreen();
@@ -73,7 +65,7 @@ test.each([
     ['  Us two ', 'Us two'],
     ['   ', 'Match · 7 Jan 2027'],
 ])('renaming to "%s" stores "%s"', async (typedLabel, expectedLabel) => {
-    const {storage} = await openSaved();
+    const {storage} = await openSavedWithSamples();
 
     await pressButton(MATCH_TITLE);
     await pressButton('Rename');
@@ -93,7 +85,7 @@ describe('deleting without a swipe', () => {
     };
 
     test('removes the reading', async () => {
-        const {storage} = await openSaved();
+        const {storage} = await openSavedWithSamples();
 
         await deleteMatch();
 
@@ -102,7 +94,7 @@ describe('deleting without a swipe', () => {
     });
 
     test('can be undone', async () => {
-        await openSaved();
+        await openSavedWithSamples();
         await deleteMatch();
         await pressButton('Undo');
 
@@ -110,7 +102,7 @@ describe('deleting without a swipe', () => {
     });
 
     test('undoes a run of deletions at once', async () => {
-        const {storage} = await openSaved();
+        const {storage} = await openSavedWithSamples();
 
         await deleteMatch();
         await selectOption('Ethiopian');
@@ -122,7 +114,7 @@ describe('deleting without a swipe', () => {
     });
 
     test('offers the undo again if its write fails', async () => {
-        const {storage} = await openSaved();
+        const {storage} = await openSavedWithSamples();
 
         await deleteMatch();
         storage.failingMethods.add('setItem');
@@ -135,7 +127,7 @@ describe('deleting without a swipe', () => {
 });
 
 test('a short swipe deletes nothing', async () => {
-    const {storage} = await openSaved();
+    const {storage} = await openSavedWithSamples();
 
     await swipeReading(-40);
 
@@ -149,65 +141,4 @@ test('the empty state links to Today', async () => {
     await pressButton('Go to Today');
 
     expect(listTabs('Today')[0]).toBeSelected();
-});
-
-describe('sharing', () => {
-    const captureSharedText = async () => {
-        const share = jest.spyOn(Share, 'share').mockResolvedValue({});
-
-        await pressButton('Share');
-        return share.mock.calls[0][0].message;
-    };
-
-    test.each([
-        ['Today', 'Love: '],
-        ['Numerology', 'Life Path: 3'],
-        ['Chinese', 'Dragon · Earth · Yang'],
-    ])('from %s includes "%s" and no birth date', async (tabName, expectedText) => {
-        await renderWithSamples();
-        await openTab(tabName);
-        const message = await captureSharedText();
-
-        expect(message).toContain(expectedText);
-        expect(message).not.toMatch(/1988|1981|Nov|Hidar/);
-    });
-
-    test('from Saved includes the scores and no birth date', async () => {
-        await openSaved();
-        await pressButton(MATCH_TITLE);
-        const message = await captureSharedText();
-
-        expect(message).toContain('Overall: 86');
-        expect(message).not.toContain('1988');
-    });
-
-    test('leaves out the mother’s name of a star by name', async () => {
-        await openSaved();
-        await selectOption('Ethiopian');
-        await pressButton('Mizan');
-        const message = await captureSharedText();
-
-        expect(message).toContain('ሚዛን ነፋስ');
-        expect(message).not.toContain('አልማዝ');
-    });
-});
-
-test('View clears the filter, so the new reading is listed', async () => {
-    await openSaved();
-    await selectOption('Match');
-    await openTab('Today');
-    await pressButton('Save reading');
-    await pressButton('View');
-
-    expect(screen.getByText(/^Sagittarius · 8 Jan 2027/)).toBeOnTheScreen();
-});
-
-test('a tab change does not extend the confirmation', async () => {
-    await renderWithSamples();
-    await pressButton('Save reading');
-    await flushUpdates(4000);
-    await openTab('Chinese');
-    await flushUpdates(4000);
-
-    expect(screen.queryByText('Reading saved')).toBeNull();
 });

@@ -5,7 +5,7 @@
 
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Modal, Switch} from 'react-native';
-import {flushUpdates} from './renderApp';
+import {flushUpdates, renderWithSamples} from './renderApp';
 
 const pressElement = async element => {
     fireEvent.press(element);
@@ -63,3 +63,11 @@ export const selectMatchSigns = async (signNameA, signNameB) => {
 
 export const listAreaTexts = () =>
     screen.getAllByTestId('area-text').map(({props}) => props.children);
+
+export const openSavedWithSamples = async () => {
+    const services = await renderWithSamples();
+
+    await openTab('Saved');
+    await flushUpdates(500);
+    return services;
+};
